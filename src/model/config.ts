@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/;
+
+const address = z
+  .url()
+  .refine((url) => url.startsWith('https://') || LOOPBACK.test(url), 'Use an https address');
+
+/** The build's settings. The app offers no feature whose setting is missing. */
+export const configSchema = z.object({
+  lists: z
+    .object({
+      address,
+      publicKey: z.string().regex(/^[0-9a-f]{64}$/, 'Use an Ed25519 public key in hexadecimal'),
+    })
+    .optional(),
+  relayAddress: address.optional(),
+  feedbackMailbox: z.email().optional(),
+  sentryDsn: address.optional(),
+  productId: z.string().min(1).optional(),
+  /** This app's own bundle id, which lockdown and device caps spare. */
+  ownAppId: z.string().min(1),
+  appVersion: z.string().min(1),
+});
+
+export type Config = z.output<typeof configSchema>;

@@ -1,0 +1,1 @@
+export type Grade = 'A' | 'B' | 'C' | 'D' | 'F';

@@ -1,0 +1,2 @@
+// Builds everything under generated/. `npm ci` runs it.
+export {};
