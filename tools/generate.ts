@@ -1,2 +1,14 @@
 // Builds everything under generated/. `npm ci` runs it.
-export {};
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildCatalogVersion } from './catalog-version';
+import { buildCountryNames, buildCountryTable } from './countries';
+
+const BUILDERS: Record<string, () => string | Uint8Array> = {
+  'catalog-version.json': buildCatalogVersion,
+  'countries.bin': buildCountryTable,
+  'country-names.json': buildCountryNames,
+};
+
+const folder = new URL('../generated/', import.meta.url);
+mkdirSync(folder, { recursive: true });
+for (const [file, build] of Object.entries(BUILDERS)) writeFileSync(new URL(file, folder), build());

@@ -1,0 +1,26 @@
+import type { KnownApps } from '../listing';
+
+export const BROWSERS: KnownApps = {
+  'com.apple.mobilesafari': ['Safari'],
+  'com.google.chrome.ios': ['Chrome'],
+  'org.mozilla.ios.Firefox': ['Firefox'],
+  'org.mozilla.ios.Focus': ['Firefox Focus'],
+  'org.mozilla.ios.Klar': ['Firefox Klar'],
+  'com.brave.ios.browser': ['Brave'],
+  'com.duckduckgo.mobile.ios': ['DuckDuckGo'],
+  'com.microsoft.msedge': ['Edge'],
+  'com.opera.OperaTouch': ['Opera'],
+  'com.opera.gx': ['Opera GX'],
+  'com.vivaldi.browser': ['Vivaldi'],
+  'com.ecosia.ecosiaapp': ['Ecosia'],
+  'company.thebrowser.ArcMobile2': ['Arc Search'],
+  'com.alohabrowser.alohabrowser': ['Aloha'],
+  'com.miketigas.OnionBrowser': ['Onion Browser'],
+  'ru.yandex.mobile.search': ['Yandex Browser'],
+  'com.ucweb.iphone.lowversion': ['UC Browser'],
+  'com.tencent.mttlite': ['QQ Browser'],
+  'com.quark.browser': ['Quark'],
+  'com.naver.whale': ['Whale'],
+  'com.cloudmosa.PuffinFree': ['Puffin'],
+  'com.ld.TakeBrowser': ['Alook'],
+};

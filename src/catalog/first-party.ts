@@ -1,0 +1,124 @@
+import { spelledDomain } from '../model/app-id';
+import { covers, domainsCovering, isPublicSuffix } from '../model/host';
+import { knownApps } from './apps';
+import { type CatalogEntry, entriesOf, entriesUnder, lookUp } from './companies';
+import { lazy } from './lazy';
+import { isOnTop50 } from './trackers';
+
+/**
+ * Makes hosts under `domains`, but not under `except`, first-party to the apps in `appIds` and to
+ * those whose id spells one of `appDomains`.
+ */
+export interface FirstPartyGrant {
+  appIds: string[];
+  appDomains: string[];
+  domains: string[];
+  except: string[];
+}
+
+interface OwnedApp {
+  id: string;
+  spelled: string | null;
+  domain: string;
+}
+
+const distinct = (values: string[]) => [...new Set(values)];
+
+function indexBy<T>(items: readonly T[], keysOf: (item: T) => string[]): Map<string, T[]> {
+  const index = new Map<string, T[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) index.set(key, [...(index.get(key) ?? []), item]);
+  }
+  return index;
+}
+
+/** The entries' domains, without those that another of them covers. */
+function outermost(entries: CatalogEntry[]): string[] {
+  const domains = new Set(entries.map((entry) => entry.domain));
+  return [...domains].filter((domain) =>
+    domainsCovering(domain).every((above) => above === domain || !domains.has(above)),
+  );
+}
+
+const ownerOf = (domain: string | null) => (domain && lookUp(domain)?.company.id) || null;
+
+const servesOwnApps = ({ domain, category, hosting }: CatalogEntry) =>
+  !hosting && category !== 'advertising' && category !== 'fingerprinting' && !isOnTop50(domain);
+
+function companyGrant(companyId: string, apps: OwnedApp[]): FirstPartyGrant {
+  const isGranted = (entry: CatalogEntry) => entry.company.id === companyId && servesOwnApps(entry);
+  const domains = outermost(entriesOf(companyId).filter(isGranted));
+  const spellsCompany = (app: OwnedApp) => ownerOf(app.spelled) === companyId;
+  return {
+    appIds: apps.filter((app) => !spellsCompany(app)).map((app) => app.id),
+    appDomains: distinct(apps.filter(spellsCompany).flatMap((app) => app.spelled ?? [])),
+    domains,
+    except: outermost(domains.flatMap(entriesUnder).filter((entry) => !isGranted(entry))),
+  };
+}
+
+function domainGrant(domain: string, apps: OwnedApp[]): FirstPartyGrant {
+  return { appIds: apps.map((app) => app.id), appDomains: [], domains: [domain], except: [] };
+}
+
+/** Whether its company's grant already makes all of `domain` first-party. */
+function isWhollyGranted(domain: string): boolean {
+  const own = lookUp(domain);
+  if (!own) return false;
+  return [own, ...entriesUnder(domain)].every(
+    (entry) => entry.company === own.company && servesOwnApps(entry),
+  );
+}
+
+const addsToSpelledDomain = ({ appIds, appDomains, domains }: FirstPartyGrant) =>
+  domains.some((domain) => appIds.length > 0 || appDomains.some((own) => !covers(own, domain)));
+
+/** What is first-party beyond the domain that an app's id spells. */
+export const firstPartyGrants = lazy((): FirstPartyGrant[] => {
+  const apps = knownApps().flatMap((app): OwnedApp[] => {
+    const spelled = spelledDomain(app.id, isPublicSuffix);
+    const domain = app.domain ?? spelled;
+    return domain ? [{ id: app.id, spelled, domain }] : [];
+  });
+  const byCompany = indexBy(apps, (app) => [ownerOf(app.domain) ?? []].flat());
+  const byDomain = indexBy(apps, ({ domain, spelled }) =>
+    domain === spelled || isWhollyGranted(domain) ? [] : [domain],
+  );
+  return [
+    ...[...byCompany].map(([companyId, itsApps]) => companyGrant(companyId, itsApps)),
+    ...[...byDomain].map(([domain, itsApps]) => domainGrant(domain, itsApps)),
+  ].filter(addsToSpelledDomain);
+});
+
+const grantIndex = lazy(() => {
+  const grants = firstPartyGrants().map((grant) => ({
+    ...grant,
+    domains: new Set(grant.domains),
+    except: new Set(grant.except),
+  }));
+  return {
+    byAppId: indexBy(grants, (grant) => grant.appIds),
+    byAppDomain: indexBy(grants, (grant) => grant.appDomains),
+  };
+});
+
+function ownHostsOf(appId: string): (host: string) => boolean {
+  const { byAppId, byAppDomain } = grantIndex();
+  const spelled = spelledDomain(appId, isPublicSuffix);
+  const grants = [...(byAppId.get(appId) ?? []), ...(byAppDomain.get(spelled ?? '') ?? [])];
+  return (host) =>
+    (spelled !== null && covers(spelled, host)) ||
+    grants.some(({ domains, except }) => {
+      const covering = domainsCovering(host);
+      return covering.some((d) => domains.has(d)) && !covering.some((d) => except.has(d));
+    });
+}
+
+const ownHostsByApp = new Map<string, (host: string) => boolean>();
+
+/** Whether a host is the app's own. It knows nothing of browsers, to which no host is. */
+export function isFirstParty(appId: string, host: string): boolean {
+  const isOwn = ownHostsByApp.get(appId) ?? ownHostsOf(appId);
+  ownHostsByApp.set(appId, isOwn);
+  return isOwn(host);
+}

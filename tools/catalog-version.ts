@@ -1,0 +1,15 @@
+import { createHash } from 'node:crypto';
+import { BROWSER_IDS } from '../src/catalog/apps';
+import { allEntries } from '../src/catalog/companies';
+import { firstPartyGrants } from '../src/catalog/first-party';
+
+/** A digest of all that decides a classification. Rewording a name or a sentence leaves it alone. */
+export function buildCatalogVersion(): string {
+  const entries = allEntries().map(({ domain, company, category }) => [
+    domain,
+    company.id,
+    category,
+  ]);
+  const facts = JSON.stringify([entries, firstPartyGrants(), BROWSER_IDS]);
+  return JSON.stringify({ digest: createHash('sha256').update(facts).digest('hex').slice(0, 16) });
+}
