@@ -1,0 +1,10 @@
+import { bareScreen } from '../navigation/bare-screen';
+import type { Screens } from '../navigation/routes';
+
+export type BackupRoutes = {
+  Backup: undefined;
+};
+
+export const backupScreens: Screens<BackupRoutes> = {
+  Backup: bareScreen('Backup'),
+};

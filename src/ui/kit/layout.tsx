@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../theme';
+
+interface LayoutProps {
+  gap?: keyof typeof SPACE;
+  centered?: boolean;
+  children: ReactNode;
+}
+
+/** Children one below the other. */
+export function Column({ gap = 'md', centered, children }: LayoutProps) {
+  return <View style={[centered && styles.centeredColumn, { gap: SPACE[gap] }]}>{children}</View>;
+}
+
+/** Children side by side, wrapping when they do not fit. */
+export function Inline({ gap = 'sm', centered, children }: LayoutProps) {
+  return (
+    <View style={[styles.inline, centered && styles.centeredInline, { gap: SPACE[gap] }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centeredColumn: { alignItems: 'center' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  centeredInline: { justifyContent: 'center' },
+});

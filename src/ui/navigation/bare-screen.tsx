@@ -1,0 +1,3 @@
+import { Screen } from '../kit/screen';
+
+export const bareScreen = (title: string) => () => <Screen title={title} />;
