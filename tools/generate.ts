@@ -2,11 +2,15 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildCatalogVersion } from './catalog-version';
 import { buildCountryNames, buildCountryTable } from './countries';
+import { buildFullIndex, buildSuffixIndex, buildTop50Index } from './list-indexes';
 
 const BUILDERS: Record<string, () => string | Uint8Array> = {
   'catalog-version.json': buildCatalogVersion,
   'countries.bin': buildCountryTable,
   'country-names.json': buildCountryNames,
+  'full.bin': buildFullIndex,
+  'suffixes.bin': buildSuffixIndex,
+  'top50.bin': buildTop50Index,
 };
 
 const folder = new URL('../generated/', import.meta.url);

@@ -1,0 +1,47 @@
+import { firstPartyGrants } from '../../catalog/first-party';
+import { KNOWN_TO_BREAK_APPS } from '../../catalog/needed';
+import type { AllowRow, BlockRow, VerdictRow } from '../../filter/snapshot';
+import type { AppDomain, Setup } from '../../model/setup';
+import { browserIdsOf } from '../apps';
+import { ruleId } from '../rule-id';
+import type { CompileFacts } from './facts';
+import { allow, skip } from './rows';
+
+function firstPartyRows(): AllowRow[] {
+  const granted = firstPartyGrants().flatMap(({ appIds, appDomains, domains, except }) => {
+    const hosts = { hosts: domains, ...(except.length > 0 && { unless: [{ hosts: except }] }) };
+    return [
+      ...(appIds.length > 0 ? [{ ...hosts, apps: appIds }] : []),
+      ...(appDomains.length > 0 ? [{ ...hosts, appDomains }] : []),
+    ];
+  });
+  return [{ ownDomain: true } as const, ...granted].map((when) =>
+    allow(when, ruleId('firstParty')),
+  );
+}
+
+function learnedRows({ notNeeded }: Setup, { learnedNeeded }: CompileFacts): AllowRow[] {
+  const keyOf = ({ appId, domain }: AppDomain) => `${domain} ${appId}`;
+  const undone = new Set(notNeeded.map(keyOf));
+  return learnedNeeded
+    .filter((learned) => !undone.has(keyOf(learned)))
+    .map(({ appId, domain }) => allow({ apps: [appId], hosts: [domain] }, ruleId('learned')));
+}
+
+/** The three kinds of needed domain. They hold for all apps but browsers. */
+export const neededRows = (setup: Setup, facts: CompileFacts): AllowRow[] => [
+  ...firstPartyRows(),
+  allow({ hosts: KNOWN_TO_BREAK_APPS.map(({ domain }) => domain) }, ruleId('breaksApps')),
+  ...learnedRows(setup, facts),
+];
+
+/** Puts `needed` before `blocks`, except for browsers, whose traffic is that of their pages. */
+export function sparing(setup: Setup, needed: VerdictRow[], blocks: BlockRow[]): VerdictRow[] {
+  const apps = browserIdsOf(setup);
+  return [
+    ...blocks.map((row) => ({ ...row, when: { ...row.when, apps } })),
+    skip({ apps }),
+    ...needed,
+    ...blocks,
+  ];
+}
