@@ -60,7 +60,7 @@ export function encodeCountryTable(csv: Record<Family, string>): Uint8Array {
   return Buffer.concat([head, encodeRuns(ipv4, 'ipv4', codes), encodeRuns(ipv6, 'ipv6', codes)]);
 }
 
-export function readDbIpRanges(family: Family): string {
+function readDbIpRanges(family: Family): string {
   const file = `@ip-location-db/dbip-country/dbip-country-${family}-num.csv`;
   return readFileSync(createRequire(import.meta.url).resolve(file), 'latin1');
 }

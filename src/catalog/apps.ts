@@ -23,6 +23,9 @@ export const knownApps = lazy((): KnownApp[] =>
 
 const nameById = lazy(() => new Map(knownApps().map(({ id, name }) => [id.toLowerCase(), name])));
 
+const knownNames = lazy(() => new Set(knownApps().map(({ name }) => name.toLowerCase())));
+const isKnownName = (name: string) => knownNames().has(name.toLowerCase());
+
 /** iOS tells the filter only an app's id, so the name is a known one or is read from the id. */
 export const catalogAppName = (appId: string): string =>
-  nameById().get(appId.toLowerCase()) ?? nameFromId(appId);
+  nameById().get(appId.toLowerCase()) ?? nameFromId(appId, isKnownName);

@@ -2,6 +2,7 @@ import { spelledDomain } from '../model/app-id';
 import { covers, domainsCovering, isPublicSuffix } from '../model/host';
 import { knownApps } from './apps';
 import { type CatalogEntry, entriesOf, entriesUnder, lookUp } from './companies';
+import { coveredBy } from './covered-by';
 import { lazy } from './lazy';
 import { isOnTop50 } from './trackers';
 
@@ -93,8 +94,8 @@ export const firstPartyGrants = lazy((): FirstPartyGrant[] => {
 const grantIndex = lazy(() => {
   const grants = firstPartyGrants().map((grant) => ({
     ...grant,
-    domains: new Set(grant.domains),
-    except: new Set(grant.except),
+    isGranted: coveredBy(grant.domains),
+    isExcepted: coveredBy(grant.except),
   }));
   return {
     byAppId: indexBy(grants, (grant) => grant.appIds),
@@ -108,10 +109,7 @@ function ownHostsOf(appId: string): (host: string) => boolean {
   const grants = [...(byAppId.get(appId) ?? []), ...(byAppDomain.get(spelled ?? '') ?? [])];
   return (host) =>
     (spelled !== null && covers(spelled, host)) ||
-    grants.some(({ domains, except }) => {
-      const covering = domainsCovering(host);
-      return covering.some((d) => domains.has(d)) && !covering.some((d) => except.has(d));
-    });
+    grants.some((grant) => grant.isGranted(host) && !grant.isExcepted(host));
 }
 
 const ownHostsByApp = new Map<string, (host: string) => boolean>();

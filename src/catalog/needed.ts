@@ -1,4 +1,5 @@
-import { domainsCovering } from '../model/host';
+import { coveredBy } from './covered-by';
+import { type Words, words } from './data/listing';
 
 export interface NeededDomain {
   domain: string;
@@ -12,16 +13,43 @@ export interface SystemService {
   domains: string[];
 }
 
-/** No list blocks these, except in browsers. They keep their category. */
+const neededFor = (why: string, domains: Words): NeededDomain[] =>
+  words(domains).map((domain) => ({ domain, why }));
+
+/**
+ * Hosts that apps need and that tracker lists, ours or others', tend to hold. No list blocks them,
+ * except in browsers. They keep their category.
+ */
 export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
-  { domain: 'graph.facebook.com', why: 'Signing in with Facebook' },
-  { domain: 'firebaseinstallations.googleapis.com', why: 'Notifications' },
+  ...neededFor('Signing in with Facebook', 'graph.facebook.com connect.facebook.net'),
+  ...neededFor('Signing in with QQ, WeChat or Weibo', 'connect.qq.com share.mob.com'),
+  ...neededFor('Signing in by phone number', 'cmpassport.com sms.mob.com'),
+  ...neededFor(
+    'Proving that you are a person at sign-in',
+    'hcaptcha.com datadome.co perimeterx.net px-cloud.net px-cdn.net dun.163yun.com',
+  ),
+  ...neededFor(
+    'Fraud checks when you pay or sign in to a bank',
+    'online-metrix.net iesnare.com siftscience.com forter.com riskified.com ynuf.alipay.com',
+  ),
+  ...neededFor(
+    'Notifications',
+    `push.apple.com firebaseinstallations.googleapis.com onesignal.com device-api.urbanairship.com
+    remote-data.urbanairship.com braze.com braze.eu appboy.com wzrkt.com clevertap-prod.com
+    leanplum.com moengage.com webengage.com swrve.com api.iterable.com exacttargetapis.com
+    pushio.com batch.com pushwoosh.com wonderpush.com xtremepush.com jpush.cn jpush.io jiguang.cn
+    getui.com getui.net gepush.com igexin.com msg.umengcloud.com msg.umeng.com push.mob.com
+    tpns.tencent.com`,
+  ),
+  ...neededFor('Maps', 'apiinit.amap.com apilocate.amap.com apikey.map.qq.com'),
+  ...neededFor(
+    'Links that open inside an app, such as sign-in links',
+    'api.branch.io api2.branch.io api3.branch.io onelink.appsflyer.com lkme.cc',
+  ),
+  ...neededFor('Settings that apps load as they start', 'firebaseremoteconfig.googleapis.com'),
 ];
 
-const knownToBreak = new Set(KNOWN_TO_BREAK_APPS.map(({ domain }) => domain));
-
-export const breaksApps = (host: string): boolean =>
-  domainsCovering(host).some((domain) => knownToBreak.has(domain));
+export const breaksApps = coveredBy(KNOWN_TO_BREAK_APPS.map(({ domain }) => domain));
 
 /** Lockdown and data caps spare a flow whose app or whose host is named here. */
 export const SYSTEM_SERVICES: readonly SystemService[] = [

@@ -21,6 +21,8 @@ export const BROWSERS: KnownApps = {
   'com.tencent.mttlite': ['QQ Browser'],
   'com.quark.browser': ['Quark'],
   'com.naver.whale': ['Whale'],
+  'com.lipslabs.cake': ['Cake'],
+  'com.cloudmosa.puffin': ['Puffin Pro'],
   'com.cloudmosa.PuffinFree': ['Puffin'],
   'com.ld.TakeBrowser': ['Alook'],
 };

@@ -1,0 +1,197 @@
+import type { Listings } from '../listing';
+
+export const ANALYTICS: Listings = {
+  'ab-tasty': { name: 'AB Tasty', analytics: 'abtasty.com' },
+  adjust: {
+    name: 'Adjust',
+    about: 'Links app installs and purchases to the ads that came before them. AppLovin owns it.',
+    analytics: 'adjust.com adjust.io adjust.net.in adjust.world adjust.cn',
+    services: 'adj.st go.link',
+  },
+  alchemer: { name: 'Alchemer', analytics: 'apptentive.com' },
+  amplitude: {
+    name: 'Amplitude',
+    about: 'Records what you tap and view in an app, for the app’s maker to study.',
+    analytics: `api.amplitude.com api2.amplitude.com api.eu.amplitude.com api-sr.amplitude.com
+      cdn.amplitude.com regionconfig.amplitude.com`,
+    services: 'amplitude.com',
+  },
+  appsee: { name: 'Appsee', analytics: 'appsee.com' },
+  appsflyer: {
+    name: 'AppsFlyer',
+    about:
+      'Tells advertisers which ad led you to install an app, and what you did in it afterwards.',
+    analytics: 'appsflyer.com appsflyersdk.com appsflyer-cn.com impressions.onelink.me',
+    services: 'onelink.me',
+  },
+  apptimize: { name: 'Apptimize', analytics: 'apptimize.com' },
+  branch: {
+    name: 'Branch',
+    about: 'Makes links that open inside apps, and records which link or ad brought you there.',
+    analytics: `cdn.branch.io api.branch.io api2.branch.io api3.branch.io api-safetrack.branch.io
+      mobileapptracking.com`,
+    services: 'branch.io app.link bnc.lt',
+  },
+  bytebrew: { name: 'ByteBrew', analytics: 'bytebrew.io' },
+  chartbeat: { name: 'Chartbeat', analytics: 'chartbeat.com chartbeat.net' },
+  clicky: { name: 'Clicky', analytics: 'getclicky.com' },
+  comscore: {
+    name: 'Comscore',
+    about: 'Measures the audiences of news and video apps, and sells the figures to advertisers.',
+    analytics: 'scorecardresearch.com comscore.com voicefive.com zqtk.net sitestat.com',
+  },
+  contentsquare: {
+    name: 'Contentsquare',
+    about: 'Records taps, scrolling and whole sessions for replay. It owns Hotjar and Heap.',
+    analytics: `contentsquare.net clicktale.net hotjar.com hotjar.io heapanalytics.com
+      heap-api.com`,
+  },
+  countly: { name: 'Countly', analytics: 'count.ly' },
+  'crazy-egg': { name: 'Crazy Egg', analytics: 'crazyegg.com' },
+  devtodev: { name: 'devtodev', analytics: 'devtodev.com' },
+  etracker: { name: 'etracker', analytics: 'etracker.com etracker.de' },
+  fullstory: {
+    name: 'Fullstory',
+    about: 'Records sessions in apps and on sites so that their makers can replay them.',
+    analytics: 'rs.fullstory.com edge.fullstory.com rs.eu1.fullstory.com edge.eu1.fullstory.com',
+    services: 'fullstory.com',
+  },
+  gemius: { name: 'Gemius', analytics: 'gemius.pl' },
+  gfk: { name: 'GfK', analytics: 'sensic.net' },
+  glassbox: { name: 'Glassbox', analytics: 'glassboxdigital.io gbqofs.com' },
+  harness: { name: 'Harness', analytics: 'events.split.io', services: 'split.io' },
+  histats: { name: 'Histats', analytics: 'histats.com' },
+  hubspot: {
+    name: 'HubSpot',
+    advertising: 'hsadspixel.net',
+    analytics: 'hs-analytics.net hs-scripts.com track.hubspot.com',
+    services: 'hubspot.com hubapi.com hsforms.com',
+  },
+  infonline: { name: 'INFOnline', analytics: 'ioam.de iocnt.net' },
+  inmoment: { name: 'InMoment', analytics: 'wootric.com' },
+  inspectlet: { name: 'Inspectlet', analytics: 'inspectlet.com' },
+  keen: { name: 'Keen', analytics: 'api.keen.io' },
+  kilkaya: { name: 'Kilkaya', analytics: 'lp4.io k5a.io' },
+  kissmetrics: { name: 'Kissmetrics', analytics: 'kissmetrics.com kissmetrics.io' },
+  kochava: {
+    name: 'Kochava',
+    about: 'Links app installs to ads, and has sold data about phones, including their locations.',
+    analytics: 'kochava.com',
+    services: 'smart.link',
+  },
+  launchdarkly: {
+    name: 'LaunchDarkly',
+    about: 'Lets app makers switch features on and off from afar.',
+    analytics: 'events.launchdarkly.com',
+    services: 'launchdarkly.com',
+  },
+  logrocket: { name: 'LogRocket', analytics: 'logrocket.io lr-ingest.io lr-ingest.com lr-in.com' },
+  'lucky-orange': { name: 'Lucky Orange', analytics: 'luckyorange.com luckyorange.net' },
+  mapp: { name: 'Mapp', analytics: 'wt-eu02.net wt-safetag.com webtrekk.net' },
+  marfeel: { name: 'Marfeel', analytics: 'newsroom.bi' },
+  matomo: { name: 'Matomo', analytics: 'matomo.cloud innocraft.cloud' },
+  medallia: {
+    name: 'Medallia',
+    analytics: 'kampyle.com decibelinsight.net',
+    services: 'medallia.com',
+  },
+  mediametrie: { name: 'Médiamétrie', analytics: 'estat.com' },
+  mixpanel: {
+    name: 'Mixpanel',
+    about: 'Keeps a history of each user’s actions in an app, for the app’s maker to study.',
+    analytics: `api.mixpanel.com api-js.mixpanel.com api-eu.mixpanel.com api-in.mixpanel.com
+      decide.mixpanel.com mxpnl.com`,
+    services: 'mixpanel.com',
+  },
+  mouseflow: { name: 'Mouseflow', analytics: 'mouseflow.com' },
+  nielsen: {
+    name: 'Nielsen',
+    about: 'Measures who watches and listens to what, for broadcasters and advertisers.',
+    advertising: 'exelator.com',
+    analytics: 'imrworldwide.com',
+  },
+  optimizely: {
+    name: 'Optimizely',
+    about: 'Shows different users different versions of an app and measures which does better.',
+    analytics: 'logx.optimizely.com log.optimizely.com zaius.com',
+    services: 'optimizely.com',
+  },
+  pendo: { name: 'Pendo', analytics: 'data.pendo.io data.eu.pendo.io cdn.pendo.io' },
+  piano: {
+    name: 'Piano',
+    analytics: 'xiti.com ati-host.net aticdn.net pa-cd.com cxense.com',
+    services: 'piano.io tinypass.com',
+  },
+  'piwik-pro': { name: 'Piwik PRO', analytics: 'piwik.pro' },
+  posthog: {
+    name: 'PostHog',
+    about: 'Records events and sessions in apps for their makers to study.',
+    analytics: 'i.posthog.com',
+    services: 'posthog.com',
+  },
+  pyze: { name: 'Pyze', analytics: 'pyze.com' },
+  qualtrics: {
+    name: 'Qualtrics',
+    analytics: 'siteintercept.qualtrics.com',
+    services: 'qualtrics.com',
+  },
+  'quantum-metric': { name: 'Quantum Metric', analytics: 'quantummetric.com' },
+  rokt: {
+    name: 'Rokt',
+    about:
+      'Shows offers after checkout. Its mParticle kit passes app activity on to other services.',
+    advertising: 'rokt.com',
+    analytics: 'mparticle.com',
+  },
+  rudderstack: { name: 'RudderStack', analytics: 'rudderlabs.com dataplane.rudderstack.com' },
+  sdkbox: { name: 'SDKBOX', analytics: 'metrics.sdkbox.com', services: 'sdkbox.com' },
+  singular: {
+    name: 'Singular',
+    about: 'Links app installs and purchases to the ad campaigns that paid for them.',
+    analytics: 'singular.net',
+    services: 'sng.link',
+  },
+  snowplow: { name: 'Snowplow', analytics: 'snplow.net snowplowanalytics.com' },
+  sprig: { name: 'Sprig', analytics: 'api.sprig.com' },
+  statcounter: { name: 'Statcounter', analytics: 'statcounter.com' },
+  statsig: {
+    name: 'Statsig',
+    analytics: 'events.statsigapi.net prodregistryv2.org',
+    services: 'statsig.com statsigapi.net featuregates.org featureassets.org',
+  },
+  taplytics: { name: 'Taplytics', analytics: 'ping.taplytics.com' },
+  tealium: {
+    name: 'Tealium',
+    about:
+      'Gathers what customers do in a brand’s apps and sites, and passes it to marketing tools.',
+    analytics: 'tealiumiq.com',
+    services: 'tiqcdn.com',
+  },
+  telemetrydeck: { name: 'TelemetryDeck', analytics: 'nom.telemetrydeck.com' },
+  tenjin: {
+    name: 'Tenjin',
+    about: 'Tells game makers which ads bring players and what those players earn them.',
+    analytics: 'tenjin.com tenjin.io',
+  },
+  'treasure-data': { name: 'Treasure Data', analytics: 'in.treasuredata.com cdn.treasuredata.com' },
+  twilio: {
+    name: 'Twilio',
+    about:
+      'Carries apps’ calls and text messages. Its Segment kit passes what you do in an app on to other trackers.',
+    analytics: `api.segment.io cdn.segment.io cdn.segment.com cdn-settings.segment.com
+      segmentapis.com`,
+    services: 'twilio.com segment.com sendgrid.net sendgrid.com authy.com',
+  },
+  upland: {
+    name: 'Upland',
+    about:
+      'Owns Localytics, which profiles an app’s users in order to send them marketing messages.',
+    analytics: 'analytics.localytics.com manifest.localytics.com profile.localytics.com',
+    services: 'localytics.com',
+  },
+  upsight: { name: 'Upsight', analytics: 'upsight-api.com playhaven.com kontagent.net' },
+  uxcam: { name: 'UXCam', analytics: 'uxcam.com' },
+  webtrends: { name: 'Webtrends', analytics: 'webtrendslive.com' },
+  wingify: { name: 'Wingify', analytics: 'visualwebsiteoptimizer.com' },
+  woopra: { name: 'Woopra', analytics: 'woopra.com' },
+};

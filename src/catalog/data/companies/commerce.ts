@@ -1,0 +1,78 @@
+import type { Listings } from '../listing';
+
+export const COMMERCE: Listings = {
+  airbnb: { name: 'Airbnb', services: 'airbnb.com muscache.com' },
+  'american-express': { name: 'American Express', services: 'americanexpress.com aexp-static.com' },
+  anthropic: {
+    name: 'Anthropic',
+    about: 'Makes Claude, and answers the AI requests of other apps.',
+    services: 'anthropic.com claude.ai claude.com',
+  },
+  atlassian: { name: 'Atlassian', services: 'atlassian.com atlassian.net atl-paas.net trello.com' },
+  binance: { name: 'Binance', services: 'binance.com bnbstatic.com' },
+  booking: {
+    name: 'Booking Holdings',
+    services: 'booking.com bstatic.com agoda.com agoda.net kayak.com priceline.com opentable.com',
+  },
+  box: { name: 'Box', services: 'box.com box.net boxcdn.net boxcloud.com' },
+  brave: { name: 'Brave', services: 'brave.com' },
+  chase: { name: 'JPMorgan Chase', services: 'chase.com chasecdn.com jpmorgan.com' },
+  doordash: { name: 'DoorDash', services: 'doordash.com cdn4dd.com wolt.com' },
+  dropbox: {
+    name: 'Dropbox',
+    services: 'dropbox.com getdropbox.com dropboxapi.com dropboxusercontent.com dropboxstatic.com',
+  },
+  duckduckgo: { name: 'DuckDuckGo', services: 'duckduckgo.com' },
+  duolingo: { name: 'Duolingo', services: 'duolingo.com duolingo.cn' },
+  ebay: {
+    name: 'eBay',
+    advertising: 'ebayadservices.com',
+    services: 'ebay.com ebay.co.uk ebay.de ebayimg.com ebaystatic.com',
+  },
+  etsy: { name: 'Etsy', services: 'etsy.com etsystatic.com' },
+  expedia: {
+    name: 'Expedia Group',
+    services: 'expedia.com hotels.com vrbo.com trvl-media.com travel-assets.com',
+  },
+  intuit: {
+    name: 'Intuit',
+    services: 'intuit.com intuitcdn.net creditkarma.com mailchimp.com list-manage.com',
+  },
+  lyft: { name: 'Lyft', services: 'lyft.com lyft.net' },
+  mcdonalds: { name: 'McDonald’s', services: 'mcdonalds.com mcd.com' },
+  'mercado-libre': {
+    name: 'Mercado Libre',
+    services: 'mercadolibre.com mercadolivre.com.br mercadopago.com mlstatic.com',
+  },
+  mercari: { name: 'Mercari', services: 'mercari.com mercari.jp mercdn.net' },
+  mozilla: {
+    name: 'Mozilla',
+    telemetry: 'telemetry.mozilla.org',
+    services: 'mozilla.org mozilla.com mozilla.net firefox.com',
+  },
+  nike: { name: 'Nike', services: 'nike.com nikecloud.com' },
+  notion: { name: 'Notion', services: 'notion.so notion.com notion-static.com' },
+  openai: {
+    name: 'OpenAI',
+    about: 'Makes ChatGPT, and answers the AI requests of many other apps.',
+    services: 'openai.com chatgpt.com oaistatic.com oaiusercontent.com',
+  },
+  opera: { name: 'Opera', advertising: 'adx.opera.com', services: 'opera.com' },
+  proton: { name: 'Proton', services: 'proton.me protonmail.ch protonmail.com protonvpn.com' },
+  samsung: {
+    name: 'Samsung',
+    advertising: 'samsungads.com samsungadhub.com',
+    services: 'samsung.com samsungcloud.com smartthings.com',
+  },
+  shein: { name: 'Shein', services: 'shein.com ltwebstatic.com' },
+  tripadvisor: { name: 'Tripadvisor', services: 'tripadvisor.com tacdn.com' },
+  uber: { name: 'Uber', services: 'uber.com ubereats.com uber-assets.com postmates.com' },
+  vinted: { name: 'Vinted', services: 'vinted.com vinted.net vinted.fr vinted.de vinted.co.uk' },
+  walmart: { name: 'Walmart', services: 'walmart.com walmartimages.com wal.co samsclub.com' },
+  wise: { name: 'Wise', services: 'wise.com transferwise.com' },
+  yelp: { name: 'Yelp', services: 'yelp.com yelpcdn.com' },
+  zalando: { name: 'Zalando', services: 'zalando.com zalando.de ztat.net' },
+  zillow: { name: 'Zillow', services: 'zillow.com zillowstatic.com' },
+  zoho: { name: 'Zoho', services: 'zoho.com zoho.eu zoho.in zohocdn.com' },
+  zoom: { name: 'Zoom', services: 'zoom.us zoom.com' },
+};

@@ -1,0 +1,75 @@
+import type { Listings } from '../listing';
+
+/** A tracker here also registers the phone for notifications, so needed.ts spares it. */
+export const MESSAGING: Listings = {
+  ably: { name: 'Ably', services: 'ably.io ably.net ably-realtime.com' },
+  agora: { name: 'Agora', services: 'agora.io sd-rtn.com easemob.com' },
+  airship: {
+    name: 'Airship',
+    about: 'Sends apps’ notifications and in-app messages, and records how you respond.',
+    analytics: 'combine.urbanairship.com combine.asnapieu.com',
+    services: 'urbanairship.com asnapieu.com airship.com',
+  },
+  batch: { name: 'Batch', services: 'batch.com' },
+  braze: {
+    name: 'Braze',
+    about:
+      'Builds a profile from what you do in an app, and sends the app’s notifications and emails.',
+    analytics: 'braze.com braze.eu appboy.com',
+    services: 'appboycdn.com appboy-images.com braze-images.com',
+  },
+  clevertap: {
+    name: 'CleverTap',
+    about: 'Profiles an app’s users and sends them its notifications. It owns Leanplum.',
+    analytics: 'wzrkt.com clevertap-prod.com leanplum.com',
+    services: 'clevertap.com',
+  },
+  crisp: { name: 'Crisp', services: 'crisp.chat' },
+  'customer-io': { name: 'Customer.io', services: 'customer.io gist.build' },
+  freshworks: { name: 'Freshworks', services: 'freshchat.com freshdesk.com freshworks.com' },
+  helpshift: { name: 'Helpshift', services: 'helpshift.com' },
+  insider: { name: 'Insider', services: 'useinsider.com' },
+  intercom: {
+    name: 'Intercom',
+    about: 'Provides the support chat inside many apps.',
+    services: 'intercom.io intercom.com intercomcdn.com intercomassets.com',
+  },
+  iterable: {
+    name: 'Iterable',
+    about: 'Sends brands’ notifications, emails and in-app messages.',
+    services: 'iterable.com',
+  },
+  jivochat: { name: 'JivoChat', services: 'jivosite.com' },
+  klaviyo: { name: 'Klaviyo', analytics: 'static-tracking.klaviyo.com', services: 'klaviyo.com' },
+  liveperson: { name: 'LivePerson', services: 'liveperson.net lpsnmedia.net' },
+  messagegears: { name: 'MessageGears', analytics: 'swrve.com' },
+  mindbox: { name: 'Mindbox', services: 'mindbox.ru' },
+  moengage: {
+    name: 'MoEngage',
+    about: 'Records what you do in an app, to choose the notifications that it sends you.',
+    analytics: 'moengage.com',
+  },
+  netcore: { name: 'Netcore', services: 'netcoresmartech.com netcorecloud.com' },
+  onesignal: {
+    name: 'OneSignal',
+    about: 'Sends apps’ notifications, and records how you use an app in order to time them.',
+    services: 'onesignal.com os.tc',
+  },
+  pubnub: { name: 'PubNub', services: 'pubnub.com pndsn.com pubnubapi.com' },
+  pusher: { name: 'Pusher', telemetry: 'stats.pusher.com', services: 'pusher.com pusherapp.com' },
+  pushwoosh: { name: 'Pushwoosh', services: 'pushwoosh.com' },
+  pushy: { name: 'Pushy', services: 'pushy.me' },
+  sendbird: { name: 'Sendbird', services: 'sendbird.com' },
+  sinch: { name: 'Sinch', services: 'sinch.com' },
+  stream: { name: 'Stream', services: 'getstream.io stream-io-api.com stream-io-cdn.com' },
+  tawk: { name: 'tawk.to', services: 'tawk.to' },
+  vonage: { name: 'Vonage', services: 'vonage.com opentok.com tokbox.com nexmo.com' },
+  webengage: { name: 'WebEngage', analytics: 'webengage.com' },
+  wonderpush: { name: 'WonderPush', services: 'wonderpush.com' },
+  xtremepush: { name: 'Xtremepush', services: 'xtremepush.com' },
+  zendesk: {
+    name: 'Zendesk',
+    about: 'Provides apps’ help pages and support chat.',
+    services: 'zendesk.com zdassets.com zopim.com smooch.io',
+  },
+};
