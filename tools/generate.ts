@@ -1,11 +1,13 @@
 // Builds everything under generated/. `npm ci` runs it.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildCatalogVersion } from './catalog-version';
+import { buildChartPage } from './chart-page/build';
 import { buildCountryNames, buildCountryTable } from './countries';
 import { buildFullIndex, buildSuffixIndex, buildTop50Index } from './list-indexes';
 
 const BUILDERS: Record<string, () => string | Uint8Array> = {
   'catalog-version.json': buildCatalogVersion,
+  'chart-page.json': buildChartPage,
   'countries.bin': buildCountryTable,
   'country-names.json': buildCountryNames,
   'full.bin': buildFullIndex,

@@ -72,10 +72,14 @@ export function Dot({ tone }: { tone: Tone }) {
 }
 
 /** Names the colours of a bar or chart, with each part's amount. */
-export function Legend({ parts, format = formatCount }: PartsProps) {
+export function Legend({
+  parts,
+  format = formatCount,
+  stacked,
+}: PartsProps & { stacked?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={styles.legend}>
+    <View style={stacked ? styles.stackedLegend : styles.legend}>
       {parts.map(({ label, value, tone }) => (
         <View key={`${tone} ${label}`} accessible style={styles.entry}>
           <Dot tone={tone} />
@@ -103,6 +107,7 @@ const useStyles = themedStyles(({ colors }) => ({
   track: { backgroundColor: colors.fill },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: 6 },
+  stackedLegend: { gap: 5 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/frame.css" />
+    <link rel="stylesheet" href="/controls.css" />
+    <link rel="stylesheet" href="/panel.css" />
+  </head>
+  <body>
+    <main id="root"></main>
+    <div id="panel"></div>
+  </body>
+</html>
