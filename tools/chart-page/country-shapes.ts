@@ -25,7 +25,7 @@ export function buildCountryShapes(): string {
 
   const features = feature(atlas, countries).features.flatMap(({ id, properties, geometry }) => {
     if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') return [];
-    const name = 'name' in properties ? String(properties.name) : '';
+    const name = properties && 'name' in properties ? String(properties.name) : '';
     const code =
       worldCountries.find((country) => country.ccn3 === id || country.name.common === name)?.cca2 ??
       name;

@@ -58,4 +58,4 @@ export function WorldMap({ home, countries, selected = null, onSelect }: WorldMa
   );
 }
 
-const styles = StyleSheet.create({ map: { width: '100%', aspectRatio: 1.7 } });
+const styles = StyleSheet.create({ map: { width: '100%', aspectRatio: 1.6 } });

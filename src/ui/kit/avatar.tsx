@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Grade } from '../../model/grade';
-import { deepShade, GRADE_TONES, type Tone, useTheme } from '../theme';
+import { GRADE_TONES, type Tone, useTheme } from '../theme';
 import { Text, type TextColor } from './text';
 
 const MONOGRAM_TONES: Tone[] = ['blue', 'green', 'indigo', 'orange', 'pink', 'purple', 'teal'];
@@ -24,7 +24,7 @@ function Letter({ size, color, children }: { size: number; color: TextColor; chi
       color={color}
       centered
       allowFontScaling={false}
-      style={[styles.letter, { fontSize: size / 2, lineHeight: size }]}
+      style={[styles.letter, { fontSize: size / 2, lineHeight: size * 0.7 }]}
     >
       {children}
     </Text>
@@ -75,7 +75,8 @@ export function Avatar({
 }
 
 export function GradeBadge({ grade, size = 28 }: { grade: Grade | null; size?: number }) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  const tone = grade ? GRADE_TONES[grade] : 'gray';
   return (
     <Tile
       accessible
@@ -83,11 +84,13 @@ export function GradeBadge({ grade, size = 28 }: { grade: Grade | null; size?: n
       aria-label={grade ? `Grade ${grade}` : 'No grade'}
       round
       size={size}
-      color={grade ? deepShade(GRADE_TONES[grade]) : tones.gray.soft}
+      color={grade ? tones[tone].solid : colors.separator}
     >
-      <Letter size={size} color={grade ? 'onSolid' : 'gray'}>
-        {grade ?? '–'}
-      </Letter>
+      <Tile round size={size - 2 * Math.round(size / 11)} color={colors.card}>
+        <Letter size={size} color={tone}>
+          {grade ?? '–'}
+        </Letter>
+      </Tile>
     </Tile>
   );
 }

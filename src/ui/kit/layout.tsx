@@ -22,8 +22,14 @@ export function Inline({ gap = 'sm', centered, children }: LayoutProps) {
   );
 }
 
+/** Children spread evenly over the whole width: the seven days of a week. */
+export function Spread({ children }: { children: ReactNode }) {
+  return <View style={[styles.inline, styles.spread]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   centeredColumn: { alignItems: 'center' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
   centeredInline: { justifyContent: 'center' },
 });

@@ -27,9 +27,9 @@ export function mapOption({ home, destinations, selected, colors }: MapDrawing):
   return {
     geo: {
       map: 'world',
-      top: 0,
+      top: 14,
       right: 0,
-      bottom: 0,
+      bottom: 10,
       left: 0,
       boundingCoords: [
         [-179, 84],
