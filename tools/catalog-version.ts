@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { BROWSER_IDS } from '../src/catalog/apps';
 import { allEntries } from '../src/catalog/companies';
+import { BROWSERS } from '../src/catalog/data/apps/browsers';
 import { firstPartyGrants } from '../src/catalog/first-party';
 
 /** A digest of all that decides a classification. Rewording a name or a sentence leaves it alone. */
@@ -10,6 +10,6 @@ export function buildCatalogVersion(): string {
     company.id,
     category,
   ]);
-  const facts = JSON.stringify([entries, firstPartyGrants(), BROWSER_IDS]);
+  const facts = JSON.stringify([entries, firstPartyGrants(), Object.keys(BROWSERS)]);
   return JSON.stringify({ digest: createHash('sha256').update(facts).digest('hex').slice(0, 16) });
 }

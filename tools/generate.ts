@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { buildCatalogVersion } from './catalog-version';
 import { buildChartPage } from './chart-page/build';
 import { buildCountryNames, buildCountryTable } from './countries';
+import { buildEnglishWords } from './english-words';
 import { buildFullIndex, buildSuffixIndex, buildTop50Index } from './list-indexes';
 
 const BUILDERS: Record<string, () => string | Uint8Array> = {
@@ -10,6 +11,7 @@ const BUILDERS: Record<string, () => string | Uint8Array> = {
   'chart-page.json': buildChartPage,
   'countries.bin': buildCountryTable,
   'country-names.json': buildCountryNames,
+  'english-words.json': buildEnglishWords,
   'full.bin': buildFullIndex,
   'suffixes.bin': buildSuffixIndex,
   'top50.bin': buildTop50Index,

@@ -1,25 +1,10 @@
-import { APPS_BY_THEME } from './data/all-apps';
 import { BROWSERS } from './data/apps/browsers';
-import { lazy } from './lazy';
+import { knownApps } from './known-apps';
+import { lazy, perApp } from './lazy';
 import { nameFromId } from './name-from-id';
 
 export const SAFARI_ID = 'com.apple.mobilesafari';
 export const BROWSER_IDS: readonly string[] = Object.keys(BROWSERS);
-
-interface KnownApp {
-  id: string;
-  name: string;
-  /** The app's own domain, where its id does not spell it. */
-  domain: string | null;
-}
-
-export const knownApps = lazy((): KnownApp[] =>
-  APPS_BY_THEME.flatMap((theme) => Object.entries(theme)).map(([id, [name, domain = null]]) => ({
-    id,
-    name,
-    domain,
-  })),
-);
 
 const nameById = lazy(() => new Map(knownApps().map(({ id, name }) => [id.toLowerCase(), name])));
 
@@ -27,5 +12,6 @@ const knownNames = lazy(() => new Set(knownApps().map(({ name }) => name.toLower
 const isKnownName = (name: string) => knownNames().has(name.toLowerCase());
 
 /** iOS tells the filter only an app's id, so the name is a known one or is read from the id. */
-export const catalogAppName = (appId: string): string =>
-  nameById().get(appId.toLowerCase()) ?? nameFromId(appId, isKnownName);
+export const catalogAppName = perApp(
+  (appId) => nameById().get(appId.toLowerCase()) ?? nameFromId(appId, isKnownName),
+);

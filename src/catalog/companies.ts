@@ -2,6 +2,7 @@ import { TRACKER_CATEGORIES, type TrackerCategory } from '../model/category';
 import { domainsCovering } from '../model/host';
 import { LISTINGS_BY_THEME } from './data/all-companies';
 import { type Listing, words } from './data/listing';
+import { indexBy } from './index-by';
 import { lazy } from './lazy';
 
 export interface Company {
@@ -19,7 +20,7 @@ export interface CatalogEntry {
   hosting: boolean;
 }
 
-function readListing([id, listing]: [string, Listing]): CatalogEntry[] {
+function readListing(id: string, listing: Listing): CatalogEntry[] {
   const company = { id, name: listing.name, about: listing.about ?? null };
   const entries = (domains: string[], category: TrackerCategory | null, hosting = false) =>
     domains.map((domain) => ({ domain, company, category, hosting }));
@@ -32,22 +33,16 @@ function readListing([id, listing]: [string, Listing]): CatalogEntry[] {
 
 const entriesByCompany = lazy(() => {
   const listings = LISTINGS_BY_THEME.flatMap((theme) => Object.entries(theme));
-  return new Map(listings.map((listing) => [listing[0], readListing(listing)]));
+  return new Map(listings.map(([id, listing]) => [id, readListing(id, listing)]));
 });
 
 export const allEntries = lazy(() => [...entriesByCompany().values()].flat());
 
 const entryByDomain = lazy(() => new Map(allEntries().map((entry) => [entry.domain, entry])));
 
-const entriesByAncestor = lazy(() => {
-  const beneath = new Map<string, CatalogEntry[]>();
-  for (const entry of allEntries()) {
-    for (const ancestor of domainsCovering(entry.domain).slice(1, -1)) {
-      beneath.set(ancestor, [...(beneath.get(ancestor) ?? []), entry]);
-    }
-  }
-  return beneath;
-});
+const entriesByAncestor = lazy(() =>
+  indexBy(allEntries(), (entry) => domainsCovering(entry.domain).slice(1, -1)),
+);
 
 /** The most specific entry that covers a normalised host. */
 export function lookUp(host: string): CatalogEntry | null {

@@ -1,9 +1,10 @@
 import { spelledDomain } from '../model/app-id';
 import { covers, domainsCovering, isPublicSuffix } from '../model/host';
-import { knownApps } from './apps';
 import { type CatalogEntry, entriesOf, entriesUnder, lookUp } from './companies';
 import { coveredBy } from './covered-by';
-import { lazy } from './lazy';
+import { indexBy } from './index-by';
+import { knownApps } from './known-apps';
+import { lazy, perApp } from './lazy';
 import { isOnTop50 } from './trackers';
 
 /**
@@ -21,16 +22,6 @@ interface OwnedApp {
   id: string;
   spelled: string | null;
   domain: string;
-}
-
-const distinct = (values: string[]) => [...new Set(values)];
-
-function indexBy<T>(items: readonly T[], keysOf: (item: T) => string[]): Map<string, T[]> {
-  const index = new Map<string, T[]>();
-  for (const item of items) {
-    for (const key of keysOf(item)) index.set(key, [...(index.get(key) ?? []), item]);
-  }
-  return index;
 }
 
 /** The entries' domains, without those that another of them covers. */
@@ -52,7 +43,7 @@ function companyGrant(companyId: string, apps: OwnedApp[]): FirstPartyGrant {
   const spellsCompany = (app: OwnedApp) => ownerOf(app.spelled) === companyId;
   return {
     appIds: apps.filter((app) => !spellsCompany(app)).map((app) => app.id),
-    appDomains: distinct(apps.filter(spellsCompany).flatMap((app) => app.spelled ?? [])),
+    appDomains: [...new Set(apps.filter(spellsCompany).flatMap((app) => app.spelled ?? []))],
     domains,
     except: outermost(domains.flatMap(entriesUnder).filter((entry) => !isGranted(entry))),
   };
@@ -74,7 +65,10 @@ function isWhollyGranted(domain: string): boolean {
 const addsToSpelledDomain = ({ appIds, appDomains, domains }: FirstPartyGrant) =>
   domains.some((domain) => appIds.length > 0 || appDomains.some((own) => !covers(own, domain)));
 
-/** What is first-party beyond the domain that an app's id spells. */
+/**
+ * What is first-party beyond the domain that an app's id spells. Only a known app ties an id's
+ * domain to a company, since strangers' games keep template ids such as `com.unity3d.…`.
+ */
 export const firstPartyGrants = lazy((): FirstPartyGrant[] => {
   const apps = knownApps().flatMap((app): OwnedApp[] => {
     const spelled = spelledDomain(app.id, isPublicSuffix);
@@ -103,20 +97,14 @@ const grantIndex = lazy(() => {
   };
 });
 
-function ownHostsOf(appId: string): (host: string) => boolean {
+const ownHostsOf = perApp((appId) => {
   const { byAppId, byAppDomain } = grantIndex();
   const spelled = spelledDomain(appId, isPublicSuffix);
   const grants = [...(byAppId.get(appId) ?? []), ...(byAppDomain.get(spelled ?? '') ?? [])];
-  return (host) =>
+  return (host: string) =>
     (spelled !== null && covers(spelled, host)) ||
     grants.some((grant) => grant.isGranted(host) && !grant.isExcepted(host));
-}
-
-const ownHostsByApp = new Map<string, (host: string) => boolean>();
+});
 
 /** Whether a host is the app's own. It knows nothing of browsers, to which no host is. */
-export function isFirstParty(appId: string, host: string): boolean {
-  const isOwn = ownHostsByApp.get(appId) ?? ownHostsOf(appId);
-  ownHostsByApp.set(appId, isOwn);
-  return isOwn(host);
-}
+export const isFirstParty = (appId: string, host: string): boolean => ownHostsOf(appId)(host);

@@ -23,7 +23,7 @@ const neededFor = (why: string, domains: Words): NeededDomain[] =>
 export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
   ...neededFor('Signing in with Facebook', 'graph.facebook.com connect.facebook.net'),
   ...neededFor('Signing in with QQ, WeChat or Weibo', 'connect.qq.com share.mob.com'),
-  ...neededFor('Signing in by phone number', 'cmpassport.com sms.mob.com'),
+  ...neededFor('Signing in by phone number', 'cmpassport.com id6.me sms.mob.com'),
   ...neededFor(
     'Proving that you are a person at sign-in',
     'hcaptcha.com datadome.co perimeterx.net px-cloud.net px-cdn.net dun.163yun.com',
@@ -37,15 +37,17 @@ export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
     `push.apple.com firebaseinstallations.googleapis.com onesignal.com device-api.urbanairship.com
     remote-data.urbanairship.com braze.com braze.eu appboy.com wzrkt.com clevertap-prod.com
     leanplum.com moengage.com webengage.com swrve.com api.iterable.com exacttargetapis.com
-    pushio.com batch.com pushwoosh.com wonderpush.com xtremepush.com jpush.cn jpush.io jiguang.cn
-    getui.com getui.net gepush.com igexin.com msg.umengcloud.com msg.umeng.com push.mob.com
-    tpns.tencent.com`,
+    pushio.com batch.com pushwoosh.com wonderpush.com xtremepush.com pushapi.localytics.com
+    mobile.useinsider.com api.reproio.com api.mindbox.ru jpush.cn jpush.io jiguang.cn getui.com
+    getui.net getui.cn gepush.com igexin.com msg.umengcloud.com msg.umeng.com push.mob.com
+    tpns.tencent.com tpns.sh.tencent.com tpns.sgp.tencent.com`,
   ),
-  ...neededFor('Maps', 'apiinit.amap.com apilocate.amap.com apikey.map.qq.com'),
+  ...neededFor('Maps', 'apiinit.amap.com apilocate.amap.com map.qq.com'),
   ...neededFor(
     'Links that open inside an app, such as sign-in links',
-    'api.branch.io api2.branch.io api3.branch.io onelink.appsflyer.com lkme.cc',
+    'api.branch.io api2.branch.io api3.branch.io onelink.appsflyer.com applink.mob.com lkme.cc',
   ),
+  ...neededFor('Playing video in some streaming apps', 'conviva.com'),
   ...neededFor('Settings that apps load as they start', 'firebaseremoteconfig.googleapis.com'),
 ];
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { knownApps } from '../../src/catalog/apps';
 import { allEntries, entriesUnder } from '../../src/catalog/companies';
 import { LISTINGS_BY_THEME } from '../../src/catalog/data/all-companies';
+import { knownApps } from '../../src/catalog/known-apps';
 import { breaksApps, KNOWN_TO_BREAK_APPS, SYSTEM_SERVICES } from '../../src/catalog/needed';
 import { READY_MADE_GROUPS } from '../../src/catalog/services';
 import { fullList } from '../../src/catalog/trackers';

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { BROWSER_IDS, knownApps } from '../../src/catalog/apps';
+import { BROWSER_IDS } from '../../src/catalog/apps';
 import { createClassifier } from '../../src/catalog/classify';
 import { entriesOf, entriesUnder, lookUp } from '../../src/catalog/companies';
 import { firstPartyGrants, isFirstParty } from '../../src/catalog/first-party';
+import { knownApps } from '../../src/catalog/known-apps';
 import { isOnTop50, TOP_50 } from '../../src/catalog/trackers';
 import { spelledDomain } from '../../src/model/app-id';
 import { covers, isPublicSuffix } from '../../src/model/host';

@@ -74,7 +74,6 @@ export const INFRASTRUCTURE: Listings = {
   identrust: { name: 'IdenTrust', services: 'identrust.com' },
   imagekit: { name: 'ImageKit', hosting: 'imagekit.io' },
   imgix: { name: 'imgix', hosting: 'imgix.net' },
-  ionic: { name: 'Ionic', services: 'ionicjs.com ionicframework.com ionic.io' },
   'ip-api': { name: 'IP-API', services: 'ip-api.com' },
   ipify: { name: 'ipify', services: 'ipify.org' },
   ipinfo: { name: 'IPinfo', services: 'ipinfo.io' },
