@@ -5,7 +5,7 @@ import { FILTER_STATE_PATH, type Files, LEDGER_FOLDER } from './shared-files';
 import { METER_STATES } from './snapshot';
 
 /** One unbroken stay on a network. `joinedAt` tells it from a later stay on the same one. */
-const networkStaySchema = z.object({
+export const networkStaySchema = z.object({
   id: z.string(),
   type: z.enum(NETWORK_TYPES),
   joinedAt: z.number(),

@@ -52,3 +52,13 @@ export async function listSegments(files: Files): Promise<(Segment & { size: num
   });
   return segments.sort((a, b) => a.sequence - b.sequence);
 }
+
+/** Deletes the log segments and ledger pages of earlier days. */
+export async function removeActivityBefore(files: Files, oldestDay: LocalDay): Promise<void> {
+  for (const segment of await listSegments(files)) {
+    if (segment.day < oldestDay) await files.remove(segmentPath(segment));
+  }
+  for (const { name } of await files.list(LEDGER_FOLDER)) {
+    if (Number.parseInt(name, 10) < oldestDay) await files.remove(`${LEDGER_FOLDER}/${name}`);
+  }
+}

@@ -11,7 +11,7 @@ export const MAX_NAME_LENGTH = 100;
 export const MAX_DOMAINS = 20_000;
 export const MAX_RETENTION_DAYS = 90;
 const MAX_APPS = 10_000;
-const MAX_RECORDS = 2_000;
+export const MAX_RECORDS = 2_000;
 
 const id = z.string().min(1).max(600);
 const listOf = <Item extends z.ZodType>(item: Item, most: number) =>

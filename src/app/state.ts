@@ -1,0 +1,89 @@
+import type { MeterReading } from '../filter/filter-state';
+import { Rules } from '../filter/rules';
+import type { Snapshot } from '../filter/snapshot';
+import type { Source } from '../history/scope';
+import type { InstalledIndex, InstalledLists } from '../lists/installed';
+import type { Setup } from '../model/setup';
+import type { Moment } from '../model/time';
+import { compile, compileStanding } from '../policy/compile/compile';
+import type { CompileFacts } from '../policy/compile/facts';
+import { newId } from '../policy/edits/edit';
+import type { Tier } from '../policy/tiers';
+import { tierOf } from '../policy/trial';
+import type { FilterHealth } from './filter-health';
+import type { Findings, Install } from './records';
+
+/** What is stored or observed. */
+export interface Given {
+  setup: Setup;
+  install: Install;
+  findings: Findings;
+  lists: InstalledLists;
+  suffixes: InstalledIndex;
+  wifiName: Snapshot['wifiName'];
+  /** The phone's network has to be read again. */
+  isNetworkInDoubt: boolean;
+  /** Follows the clock by the minute. */
+  moment: Moment;
+  health: FilterHealth;
+  meters: MeterReading[];
+  /** What the screens show: live traffic, or an imported report. */
+  source: Source;
+  /** Grows whenever history changes. */
+  historyRevision: number;
+  /** From 0 to 1 while a long log is being read. */
+  catchUpShare: number | null;
+  /** Why the last round of upkeep failed, if it did. */
+  upkeepError: unknown;
+}
+
+/** What follows from it. */
+export interface Compiled {
+  tier: Tier;
+  /** The rules that the filter runs. */
+  rules: Rules;
+  /** Those of them that hold at any time and on any network. */
+  standing: Rules;
+}
+
+export type AppState = Given & Compiled;
+
+/** The rules need compiling again only when one of these is replaced. */
+export function ruleInputsOf({ setup, install, findings, lists, wifiName, moment }: Given) {
+  const tier = Object.values(tierOf(install.isPro, install.trial));
+  const { overrides, wipeCount } = install;
+  return [
+    setup,
+    overrides,
+    wipeCount,
+    findings.learnedNeeded,
+    lists,
+    wifiName,
+    moment.day,
+    ...tier,
+  ];
+}
+
+export function compileRules(given: Given, ownAppId: string): Compiled {
+  const { setup, install, suffixes } = given;
+  const lists = Object.entries(given.lists);
+  const facts: CompileFacts = {
+    revision: newId(),
+    ownAppId,
+    today: given.moment.day,
+    tier: tierOf(install.isPro, install.trial),
+    overrides: install.overrides,
+    wipeCount: install.wipeCount,
+    wifiName: given.wifiName,
+    suffixIndex: suffixes.file,
+    listIndexes: Object.fromEntries(lists.map(([id, { file }]) => [id, file])),
+    learnedNeeded: given.findings.learnedNeeded,
+  };
+  const installed = [suffixes, ...lists.map(([, list]) => list)];
+  const indexes = new Map(installed.map(({ file, index }) => [file, index]));
+  return {
+    tier: facts.tier,
+    rules: new Rules(compile(setup, facts), indexes),
+    standing: new Rules(compileStanding(setup, facts), indexes),
+  };
+}

@@ -1,0 +1,61 @@
+import { SECOND } from '../model/time';
+import type { App } from './app';
+import { followPhone } from './catch-up';
+import { followHistory } from './follow-history';
+import { openApp } from './open-app';
+import type { Ports } from './ports';
+import { enforceRetention } from './retention';
+
+const ROUND_EVERY = SECOND;
+
+/** Runs in every round, so it returns at once when it has nothing to do. */
+type Chore = (app: App) => Promise<void>;
+
+const CHORES: Chore[] = [followPhone, followHistory, enforceRetention];
+
+/** Does every chore once, in order. */
+export async function doChores(app: App): Promise<void> {
+  for (const chore of CHORES) await chore(app);
+}
+
+/** Repeats the chores, none waiting for another, until the returned function is called. */
+export function startUpkeep(app: App): () => void {
+  const busy = new Set<Chore>();
+  const errors = new Map<Chore, unknown>();
+
+  async function attempt(chore: Chore): Promise<void> {
+    if (busy.has(chore)) return;
+    busy.add(chore);
+    await chore(app).then(
+      () => errors.delete(chore),
+      (error) => errors.set(chore, error),
+    );
+    busy.delete(chore);
+    app.update({ upkeepError: errors.values().next().value ?? null });
+  }
+
+  const round = () => Promise.all(CHORES.map(attempt));
+  const doubtNetwork = () => app.update({ isNetworkInDoubt: true });
+  const stopListening = app.ports.network.onChange(doubtNetwork);
+  const timer = setInterval(round, ROUND_EVERY);
+  doubtNetwork();
+  round();
+  return () => {
+    clearInterval(timer);
+    stopListening();
+  };
+}
+
+const running = new WeakMap<Ports, Promise<App>>();
+
+/** The screens and a background task may share a process, and each store has to have one writer. */
+export function runningApp(ports: Ports): Promise<App> {
+  const app = running.get(ports) ?? openApp(ports);
+  running.set(ports, app);
+  app.catch(() => running.delete(ports));
+  return app;
+}
+
+/** For the moments that iOS grants while the app is closed. */
+export const runInBackground = async (ports: Ports): Promise<void> =>
+  doChores(await runningApp(ports));
