@@ -12,6 +12,7 @@ import type { ControlRoutes } from '../control/routes';
 import type { DashboardRoutes } from '../dashboard/routes';
 import type { ImportRoutes } from '../import/routes';
 import type { MapRoutes } from '../map/routes';
+import type { OnboardingRoutes } from '../onboarding/routes';
 import type { ReportsRoutes } from '../reports/routes';
 import type { SettingsRoutes } from '../settings/routes';
 import type { ShieldRoutes } from '../shield/routes';
@@ -24,6 +25,7 @@ export type Routes = ActivityRoutes &
   DashboardRoutes &
   ImportRoutes &
   MapRoutes &
+  OnboardingRoutes &
   ReportsRoutes &
   SettingsRoutes &
   ShieldRoutes;

@@ -5,6 +5,7 @@ import { controlScreens } from '../control/routes';
 import { dashboardScreens } from '../dashboard/routes';
 import { importScreens } from '../import/routes';
 import { mapScreens } from '../map/routes';
+import { onboardingScreens } from '../onboarding/routes';
 import { reportsScreens } from '../reports/routes';
 import { settingsScreens } from '../settings/routes';
 import { shieldScreens } from '../shield/routes';
@@ -18,6 +19,7 @@ export const SCREENS: Screens<Routes> = {
   ...dashboardScreens,
   ...importScreens,
   ...mapScreens,
+  ...onboardingScreens,
   ...reportsScreens,
   ...settingsScreens,
   ...shieldScreens,

@@ -1,0 +1,73 @@
+import { focusManager, QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import type { App as RunningApp } from '../app/app';
+import type { Ports } from '../app/ports';
+import { runningApp, startUpkeep } from '../app/upkeep';
+import { KitProvider } from './kit/kit-provider';
+import { Page } from './kit/screen';
+import { LoadingState } from './kit/states';
+import { Navigation } from './navigation/navigation';
+import { Onboarding } from './onboarding/onboarding';
+import type { UiPorts } from './ports';
+import { createQueryClient, keepAnswersLive } from './shell/answers';
+import { AppContext, useAppState } from './shell/app-context';
+import { Banner } from './shell/banner';
+import { StartupFailure } from './shell/startup-failure';
+
+function onForegroundChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+function Screens({ app }: { app: RunningApp }) {
+  const client = useQueryClient();
+  const isInFront = useSyncExternalStore(
+    onForegroundChange,
+    () => AppState.currentState !== 'background',
+  );
+  useEffect(() => keepAnswersLive(app, client), [app, client]);
+  useEffect(() => {
+    focusManager.setFocused(isInFront);
+    return isInFront ? startUpkeep(app) : undefined;
+  }, [app, isInFront]);
+
+  const isOnboarded = useAppState(({ install }) => install.trial !== null);
+  return isOnboarded ? <Navigation banner={<Banner />} /> : <Onboarding />;
+}
+
+function Startup({ ports }: { ports: Ports }) {
+  const {
+    data: app,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['app'],
+    queryFn: () => runningApp(ports),
+    staleTime: Number.POSITIVE_INFINITY,
+  });
+  if (error) return <StartupFailure ports={ports} error={error} onRetry={refetch} />;
+  if (!app) {
+    return (
+      <Page>
+        <LoadingState />
+      </Page>
+    );
+  }
+  return (
+    <AppContext value={app}>
+      <Screens app={app} />
+    </AppContext>
+  );
+}
+
+export function App({ ports, ui }: { ports: Ports; ui: UiPorts }) {
+  const [client] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={client}>
+      <KitProvider ports={ui}>
+        <Startup ports={ports} />
+      </KitProvider>
+    </QueryClientProvider>
+  );
+}
