@@ -19,4 +19,5 @@ export const nodePorts = async (phone: SimulatedPhone): Promise<Ports> => ({
   database: await openNodeDatabase(),
   settings: memoryStore(),
   derived: memoryStore(),
+  pickFile: async () => null,
 });

@@ -4,6 +4,7 @@ import type { Database } from '../history/database';
 import type { BundledData } from '../model/bundled-data';
 import type { Config } from '../model/config';
 import type { NetworkType } from '../model/network';
+import type { PickedFile } from '../model/picked-file';
 import type { Clock } from '../model/time';
 
 /** The part of MMKV that the app uses. */
@@ -71,6 +72,8 @@ export interface Ports {
   notifications: Notifications;
   safari: SafariBlocker;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
+  /** Shows the system's file picker. Null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
   /** Opens this app's page in Settings. */
   openSettings(): Promise<void>;
 }
