@@ -1,0 +1,50 @@
+import { InputError } from '../model/errors';
+import type { PickedFile } from '../model/picked-file';
+import { formatBytes, MEGABYTE } from '../model/quantities';
+import type { Setup } from '../model/setup';
+import { decodeText } from '../model/text';
+import { parseSetup } from './parse-setup';
+
+export const MAX_BACKUP_BYTES = 20 * MEGABYTE;
+
+const VERSION: Setup['version'] = 1;
+const REPORT_LINE = /"type"\s*:\s*"(networkActivity|access)"/;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function whyNoBackup(text: string, value: unknown): string {
+  if (text === '') return 'is empty.';
+  if (REPORT_LINE.test(text)) return 'is an App Privacy Report, not a backup.';
+  return `is not a backup: it ${value === undefined ? 'is not valid JSON' : 'has no version'}.`;
+}
+
+/** The setup that a backup holds, or an `InputError` of one line that names the file and the cause. */
+export async function readBackup(file: PickedFile): Promise<Setup> {
+  const refusal = (cause: string) => new InputError(`“${file.name}” ${cause}`.replace(/\s+/g, ' '));
+  if (file.size > MAX_BACKUP_BYTES) {
+    throw refusal(`is too large. A backup can be up to ${formatBytes(MAX_BACKUP_BYTES)}.`);
+  }
+
+  // Trimming drops a byte-order mark too.
+  const text = decodeText(await file.read(0, file.size)).trim();
+  const value = parseJson(text);
+  if (typeof value !== 'object' || value === null || !('version' in value)) {
+    throw refusal(whyNoBackup(text, value));
+  }
+  if (typeof value.version === 'number' && value.version > VERSION) {
+    throw refusal('was saved by a newer version of this app. Update the app to restore it.');
+  }
+  try {
+    return parseSetup(value);
+  } catch (error) {
+    throw error instanceof InputError ? refusal(`cannot be restored. ${error.message}`) : error;
+  }
+}
+
+export const writeBackup = (setup: Setup): string => `${JSON.stringify(setup, null, 2)}\n`;
