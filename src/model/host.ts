@@ -7,7 +7,6 @@ const MAX_HOST_LENGTH = 253;
 const HOSTNAME = /^(?:[a-z0-9_-]{1,63}\.)*(?!\d+$)[a-z0-9_-]{1,63}$/;
 const BEYOND_ASCII = /[\u0080-\uffff]/;
 const URL_PUNCTUATION = /[/:?#@\\]/;
-const HYPHEN_AT_LABEL_EDGE = /(^|\.)-|-(\.|$)/;
 const SUFFIX_OPTIONS = { extractHostname: false, allowPrivateDomains: true };
 
 /** The one spelling of a host name, for typed input, lists and flows. Null if it is none. */
@@ -22,7 +21,7 @@ export function normaliseHost(text: string): string | null {
 /** A domain as a person types it, or as a backup holds it. */
 export const domainSchema = z.string().transform((text, context) => {
   const domain = normaliseHost(text.trim().replace(/^\*\./, ''));
-  if (domain?.includes('.') && !HYPHEN_AT_LABEL_EDGE.test(domain)) return domain;
+  if (domain?.includes('.') && !domain.startsWith('-')) return domain;
   context.addIssue(
     URL_PUNCTUATION.test(text) ? 'Enter a domain only' : 'Enter a domain, such as example.com',
   );
