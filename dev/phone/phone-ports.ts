@@ -58,6 +58,7 @@ export const phonePorts = (phone: SimulatedPhone) => ({
   network: networkOf(phone),
   notifications: notificationsOf(phone),
   safari: safariOf(phone),
+  region: () => phone.state.region,
   sha256: async (bytes: Uint8Array) =>
     new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes))),
   // As if the user allowed everything there.

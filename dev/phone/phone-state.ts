@@ -8,6 +8,7 @@ export interface PhoneState {
   clockShift: number;
   frozenAt: number | null;
   timeZone: string;
+  region: string | null;
   permission: FilterPermission;
   /** What comes of the next request to turn the filter on. */
   permissionAnswer: Exclude<FilterPermission, 'off'>;
@@ -31,6 +32,7 @@ export const initialPhoneState = (): PhoneState => ({
   clockShift: 0,
   frozenAt: null,
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  region: new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null,
   permission: 'off',
   permissionAnswer: 'on',
   isFilterStopped: false,

@@ -4,7 +4,7 @@ import type { BundledFile } from '../model/bundled-data';
 import { momentOf } from '../model/time';
 import { App } from './app';
 import type { Ports } from './ports';
-import { findingsRecord, installRecord, setupRecord } from './records';
+import { dailyTotalsRecord, findingsRecord, installRecord, setupRecord } from './records';
 
 /** Throws an `UnreadableRecordError` before it writes anything, so the filter keeps its rules. */
 export async function openApp(ports: Ports): Promise<App> {
@@ -24,6 +24,7 @@ export async function openApp(ports: Ports): Promise<App> {
     findings: findingsRecord.loadOrReset(ports.derived),
     lists: { top50, full },
     suffixes,
+    dailyTotals: dailyTotalsRecord.loadOrReset(ports.derived),
     wifiName: null,
     isNetworkInDoubt: true,
     moment: momentOf(ports.clock),

@@ -71,6 +71,8 @@ export interface Ports {
   network: NetworkInfo;
   notifications: Notifications;
   safari: SafariBlocker;
+  /** The country code of the phone's region setting. */
+  region(): string | null;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   /** Shows the system's file picker. Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -26,9 +26,20 @@ const findingsSchema = z.object({
   purgedBefore: z.int().default(0),
 });
 
+/** A copy of history's totals by day. It is void once `wipeCount` is not the install's. */
+const dailyTotalsSchema = z.object({
+  version: z.literal(1),
+  wipeCount: z.int().default(0),
+  days: z
+    .array(z.object({ day: z.int(), contacts: z.int(), blocked: z.int(), bytes: z.number() }))
+    .default([]),
+});
+
+export type DailyTotals = z.output<typeof dailyTotalsSchema>;
 export type Install = z.output<typeof installSchema>;
 export type Findings = z.output<typeof findingsSchema>;
 
 export const setupRecord = storedRecord('setup', parseSetup);
 export const installRecord = storedRecord('install', installSchema.parse);
 export const findingsRecord = storedRecord('findings', findingsSchema.parse);
+export const dailyTotalsRecord = storedRecord('dailyTotals', dailyTotalsSchema.parse);

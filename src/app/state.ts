@@ -11,13 +11,14 @@ import { newId } from '../policy/edits/edit';
 import type { Tier } from '../policy/tiers';
 import { tierOf } from '../policy/trial';
 import type { FilterHealth } from './filter-health';
-import type { Findings, Install } from './records';
+import type { DailyTotals, Findings, Install } from './records';
 
 /** What is stored or observed. */
 export interface Given {
   setup: Setup;
   install: Install;
   findings: Findings;
+  dailyTotals: DailyTotals;
   lists: InstalledLists;
   suffixes: InstalledIndex;
   wifiName: Snapshot['wifiName'];

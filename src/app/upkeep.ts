@@ -1,6 +1,7 @@
 import { SECOND } from '../model/time';
 import type { App } from './app';
 import { followPhone } from './catch-up';
+import { followDailyTotals } from './daily-totals';
 import { followHistory } from './follow-history';
 import { openApp } from './open-app';
 import type { Ports } from './ports';
@@ -11,7 +12,7 @@ const ROUND_EVERY = SECOND;
 /** Runs in every round, so it returns at once when it has nothing to do. */
 type Chore = (app: App) => Promise<void>;
 
-const CHORES: Chore[] = [followPhone, followHistory, enforceRetention];
+const CHORES: Chore[] = [followPhone, followHistory, enforceRetention, followDailyTotals];
 
 /** Does every chore once, in order. */
 export async function doChores(app: App): Promise<void> {

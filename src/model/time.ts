@@ -4,8 +4,9 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_DAY = 24 * 60;
-export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 const THURSDAY = 4;
 
@@ -46,3 +47,10 @@ export const dayOfDate = (date: Date): LocalDay => Math.floor(date.getTime() / D
 
 /** The first of the last `days` days, today included. */
 export const firstOfLastDays = (today: LocalDay, days: number): LocalDay => today - days + 1;
+
+/** Both ends are included. */
+export const daysBetween = (first: LocalDay, last: LocalDay): LocalDay[] =>
+  Array.from({ length: last - first + 1 }, (_, position) => first + position);
+
+/** The start of a day's week. */
+export const mondayOf = (day: LocalDay): LocalDay => day - ((day + THURSDAY - 1) % DAYS_PER_WEEK);
