@@ -4,7 +4,12 @@ import { buildCatalogVersion } from './catalog-version';
 import { buildChartPage } from './chart-page/build';
 import { buildCountryNames, buildCountryTable } from './countries';
 import { buildEnglishWords } from './english-words';
-import { buildFullIndex, buildSuffixIndex, buildTop50Index } from './list-indexes';
+import {
+  buildFullIndex,
+  buildSuffixIndex,
+  buildSuffixRules,
+  buildTop50Index,
+} from './list-indexes';
 
 const BUILDERS: Record<string, () => string | Uint8Array> = {
   'catalog-version.json': buildCatalogVersion,
@@ -13,6 +18,7 @@ const BUILDERS: Record<string, () => string | Uint8Array> = {
   'country-names.json': buildCountryNames,
   'english-words.json': buildEnglishWords,
   'full.bin': buildFullIndex,
+  'suffix-rules.json': buildSuffixRules,
   'suffixes.bin': buildSuffixIndex,
   'top50.bin': buildTop50Index,
 };

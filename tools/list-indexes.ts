@@ -17,11 +17,15 @@ function suffixesIn(tree: SuffixTree, labels: string[] = []): string[] {
 }
 
 /** tldts, which the app asks, cannot list its suffixes. tldjs can, and tldts has the last word. */
-export function buildSuffixIndex(): Uint8Array {
+function suffixRules(): string[] {
   const folder = dirname(createRequire(import.meta.url).resolve('tldjs'));
   const { rules } = JSON.parse(readFileSync(join(folder, 'rules.json'), 'utf8'));
-  return buildListIndex(suffixesIn(rules).filter((rule) => isPublicSuffix(rule.replace('*', 'a'))));
+  return suffixesIn(rules).filter((rule) => isPublicSuffix(rule.replace('*', 'a')));
 }
+
+export const buildSuffixIndex = (): Uint8Array => buildListIndex(suffixRules());
+
+export const buildSuffixRules = (): string => JSON.stringify({ rules: suffixRules().join(' ') });
 
 export const buildTop50Index = (): Uint8Array => buildListIndex(TOP_50);
 

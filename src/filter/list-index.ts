@@ -23,6 +23,7 @@ const SEED = 0x2545f491;
 const MULTIPLIER = 0x9e3779b1 | 0;
 const CHECK_MULTIPLIER = 0x85ebca6b | 0;
 const DOT = 46;
+const STEP_LENGTH = 4096;
 const { imul } = Math;
 
 function hashOf(domain: string): number {
@@ -47,21 +48,32 @@ export class ListIndexBuilder {
   private readonly hashes: number[] = [];
   private readonly checks: number[] = [];
 
+  /** `hashOf` and `checkOf` in one pass, which is most of the time that a list takes. */
   add(domain: string): void {
-    this.hashes.push(hashOf(domain));
-    this.checks.push(checkOf(domain, 0));
+    let hash = SEED;
+    let check = SEED;
+    for (let at = domain.length - 1; at >= 0; at--) {
+      const code = domain.charCodeAt(at);
+      hash = imul(hash ^ code, MULTIPLIER);
+      check = imul(check ^ code, CHECK_MULTIPLIER);
+      check ^= check >>> 15;
+    }
+    this.hashes.push(hash);
+    this.checks.push(check);
   }
 
-  finish(): Uint8Array {
+  /** Returns the index's bytes, and yields wherever the caller may pause. */
+  *finish(): Generator<void, Uint8Array> {
     const { hashes, checks } = this;
     const bucketBits = Math.max(1, 31 - Math.clz32(hashes.length));
     const buckets = 1 << bucketBits;
-    const { heads, next, count } = this.chainDistinct(bucketBits);
+    const { heads, next, count } = yield* this.chainDistinct(bucketBits);
     const entriesAt = HEADER_WORDS + buckets + 1;
     const words = new Int32Array(entriesAt + 2 * count);
     let written = 0;
     let digest = 0;
     for (let bucket = 0; bucket < buckets; bucket++) {
+      if (bucket % STEP_LENGTH === 0) yield;
       for (let entry = heads[bucket] ?? -1; entry !== -1; entry = next[entry] ?? -1) {
         const check = checks[entry] ?? 0;
         words[entriesAt + 2 * written] = hashes[entry] ?? 0;
@@ -76,21 +88,25 @@ export class ListIndexBuilder {
   }
 
   /** Links each bucket's entries into a chain, leaving out repeats. */
-  private chainDistinct(bucketBits: number) {
+  private *chainDistinct(bucketBits: number) {
     const { hashes, checks } = this;
     const heads = new Int32Array(1 << bucketBits).fill(-1);
     const next = new Int32Array(hashes.length);
     let count = 0;
-    hashes.forEach((hash, entry) => {
+    for (let entry = 0; entry < hashes.length; entry++) {
+      if (entry % STEP_LENGTH === 0) yield;
+      const hash = hashes[entry] ?? 0;
       const bucket = hash >>> (32 - bucketBits);
       const head = heads[bucket] ?? -1;
-      for (let other = head; other !== -1; other = next[other] ?? -1) {
-        if (hashes[other] === hash && checks[other] === checks[entry]) return;
+      let twin = head;
+      while (twin !== -1 && (hashes[twin] !== hash || checks[twin] !== checks[entry])) {
+        twin = next[twin] ?? -1;
       }
+      if (twin !== -1) continue;
       next[entry] = head;
       heads[bucket] = entry;
       count++;
-    });
+    }
     return { heads, next, count };
   }
 }
@@ -98,7 +114,10 @@ export class ListIndexBuilder {
 export function buildListIndex(domains: Iterable<string>): Uint8Array {
   const builder = new ListIndexBuilder();
   for (const domain of domains) builder.add(domain);
-  return builder.finish();
+  const steps = builder.finish();
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 
 /** Null if the bytes are not a whole index of this version. They must start on a word boundary. */
