@@ -1,7 +1,8 @@
 import { type NetworkType, UNNAMED_NETWORKS } from '../model/network';
 import type { NetworkStay } from './filter-state';
 
-export const isNamed = (stay: NetworkStay): boolean => stay.id !== UNNAMED_NETWORKS[stay.type].id;
+export const isNamed = (stay: Pick<NetworkStay, 'id' | 'type'>): boolean =>
+  stay.id !== UNNAMED_NETWORKS[stay.type].id;
 
 /** A new path is a new stay, which never inherits a name, nor an instant if the clock went back. */
 export const afterPathChange = (

@@ -51,10 +51,12 @@ export const groupSchema = z.object({
   appIds: listOf(appIdSchema, MAX_APPS),
 });
 
+const appPolicySchema = z.enum(['allow', 'deny']);
+
 export const profileSchema = z.object({
   id,
   name: nameSchema,
-  appPolicy: z.record(appIdSchema, z.enum(['allow', 'deny'])).default({}),
+  appPolicy: z.record(appIdSchema, appPolicySchema).default({}),
   /** Denies every app that `appPolicy` does not allow. */
   lockdown: z.boolean().default(false),
   blockedGroupIds: listOf(id, MAX_RECORDS),
@@ -93,6 +95,13 @@ export const scheduleSchema = z.object({
   enabled: z.boolean().default(true),
 });
 
+const travelSchema = z.object({
+  /** Travel always holds on cellular and hotspots. */
+  includesWifi: z.boolean(),
+  /** What the Travel profile said before about the apps that the travel setup changed. */
+  replaced: listOf(z.object({ appId: appIdSchema, policy: appPolicySchema.nullable() }), MAX_APPS),
+});
+
 const settingsSchema = z.object({
   /** As chosen. The free tier keeps less. */
   retentionDays: z.int().min(1).max(MAX_RETENTION_DAYS).default(MAX_RETENTION_DAYS),
@@ -121,6 +130,8 @@ export const setupSchema = z.strictObject({
   hotspotProfileId: id.nullable().default(null),
   limits: listOf(limitSchema, MAX_RECORDS),
   schedules: listOf(scheduleSchema, MAX_RECORDS),
+  /** Null while the travel setup is off. */
+  travel: travelSchema.nullable().default(null),
   settings: settingsSchema.prefault({}),
 });
 

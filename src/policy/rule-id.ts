@@ -21,6 +21,7 @@ const RULE_KINDS = [
   'manualProfile',
   'networkProfile', // the network's id
   'hotspotProfile',
+  'travelProfile',
   'scheduledProfile', // the schedule's id
   'defaultProfile',
 ] as const;

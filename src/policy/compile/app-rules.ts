@@ -1,11 +1,12 @@
 import type { BlockRow, Conditions, VerdictRow } from '../../filter/snapshot';
 import type { Profile, Setup } from '../../model/setup';
+import { appIdsWith } from '../profiles';
 import { ruleId } from '../rule-id';
 import type { CompileFacts } from './facts';
 import { allow, block, essentials, skip } from './rows';
 
-export const appsWith = ({ appPolicy }: Profile, policy: 'allow' | 'deny'): Conditions => ({
-  apps: Object.keys(appPolicy).filter((appId) => appPolicy[appId] === policy),
+export const appsWith = (profile: Profile, policy: 'allow' | 'deny'): Conditions => ({
+  apps: appIdsWith(profile, policy),
 });
 
 export const allowlistRows = ({ allowlist }: Setup): VerdictRow[] =>

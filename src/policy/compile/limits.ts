@@ -12,13 +12,13 @@ import { isPaidLimit } from '../tiers';
 import { type CompileFacts, paidIf } from './facts';
 import { block, essentials, skip } from './rows';
 
-const WARNING_PERCENT = 80;
+export const WARNING_PERCENT = 80;
 const A_MONDAY: LocalDay = 4;
 /** How far a monthly limit knows its billing days, should the app never run again. */
 const MONTHS_BACK = 12;
 const MONTHS_AHEAD = 60;
 
-const PERIOD_WORDS = {
+export const PERIOD_WORDS = {
   day: { current: 'today', next: 'tomorrow' },
   week: { current: 'this week', next: 'Monday' },
   month: { current: 'this month', next: 'the next billing day' },
@@ -68,20 +68,20 @@ export function scopeOf({ scope, targetId }: Limit): Conditions {
   return scope === 'app' ? { apps: [targetId] } : { networks: [targetId] };
 }
 
+export const meterOf = (setup: Setup, limit: Limit, today: LocalDay): Meter => ({
+  id: limit.id,
+  when: whileLive(limit),
+  appId: limit.scope === 'app' ? limit.targetId : null,
+  networkId: limit.scope === 'network' ? limit.targetId : null,
+  warningBytes: Math.ceil((limit.capBytes * WARNING_PERCENT) / 100),
+  capBytes: limit.capBytes,
+  ...periodsOf(limit, today),
+  notices: noticesOf(setup, limit),
+});
+
 export const metersOf = (setup: Setup, facts: CompileFacts): Meter[] =>
   setup.limits.flatMap((limit) =>
-    paidIf(isPaidLimit(limit), facts, [
-      {
-        id: limit.id,
-        when: whileLive(limit),
-        appId: limit.scope === 'app' ? limit.targetId : null,
-        networkId: limit.scope === 'network' ? limit.targetId : null,
-        warningBytes: Math.ceil((limit.capBytes * WARNING_PERCENT) / 100),
-        capBytes: limit.capBytes,
-        ...periodsOf(limit, facts.today),
-        notices: noticesOf(setup, limit),
-      },
-    ]),
+    paidIf(isPaidLimit(limit), facts, [meterOf(setup, limit, facts.today)]),
   );
 
 export function limitRows({ limits }: Setup, facts: CompileFacts): VerdictRow[] {

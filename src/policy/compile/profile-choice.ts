@@ -1,5 +1,5 @@
 import type { Conditions, ProfileRow } from '../../filter/snapshot';
-import { DEFAULT_PROFILE_ID, type Setup } from '../../model/setup';
+import { DEFAULT_PROFILE_ID, type Setup, TRAVEL_PROFILE_ID } from '../../model/setup';
 import { ruleId } from '../rule-id';
 import { enabledSchedules, windowsOf } from '../schedules';
 import { paidProfileIds } from '../tiers';
@@ -40,6 +40,13 @@ function onHotspots(setup: Setup): Choice[] {
   }));
 }
 
+const travelling = (when: Conditions): Choice => ({
+  when,
+  profile: TRAVEL_PROFILE_ID,
+  rule: ruleId('travelProfile'),
+  because: 'The travel setup is on.',
+});
+
 function bySchedule(setup: Setup): Choice[] {
   return enabledSchedules(setup.schedules, 'profile')
     .flatMap((schedule) => windowsOf(schedule).map((window) => ({ ...window, schedule })))
@@ -59,14 +66,19 @@ const BY_DEFAULT: Choice = {
   because: 'No network or schedule asks for another.',
 };
 
-/** Profile precedence: a manual choice, the network, a schedule, the default. */
+/**
+ * Profile precedence: a manual choice, the network, a schedule, the default. The travel setup stands
+ * in for the assignments of mobile networks, and for those that other networks lack.
+ */
 export function profileChoice(setup: Setup, facts: CompileFacts): ProfileRow[] {
   const names = new Map(setup.profiles.map(({ id, name }) => [id, name]));
   const paidProfiles = paidProfileIds(setup);
   return [
-    ...byHand(facts),
+    ...byHand(facts).filter(({ profile }) => names.has(profile)),
+    ...(setup.travel ? hotspotsAnd(['cellular'], setup).map(travelling) : []),
     ...byNetwork(setup),
     ...onHotspots(setup),
+    ...(setup.travel?.includesWifi ? [travelling({})] : []),
     ...paid(facts, bySchedule(setup)),
     BY_DEFAULT,
   ].flatMap(({ because, ...choice }) => {

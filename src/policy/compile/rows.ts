@@ -3,6 +3,7 @@ import type { AllowRow, BlockRow, Conditions, SkipRow } from '../../filter/snaps
 import type { BlockReason } from '../../model/flow';
 import type { NetworkType } from '../../model/network';
 import type { Setup } from '../../model/setup';
+import { isHotspot } from '../networks';
 
 export const block = (when: Conditions, reason: BlockReason, rule: string): BlockRow => ({
   when,
@@ -28,7 +29,7 @@ export const essentials = (ownAppId: string): Conditions[] => [
 
 /** Networks of these types, and those that the user has marked as hotspots. */
 export function hotspotsAnd(networkTypes: NetworkType[], { networks }: Setup): Conditions[] {
-  const marked = networks.filter((network) => network.treatAsHotspot || network.type === 'hotspot');
+  const marked = networks.filter(isHotspot);
   const byType: Conditions = { networkTypes: ['hotspot', ...networkTypes] };
   return marked.length > 0 ? [byType, { networks: marked.map(({ id }) => id) }] : [byType];
 }

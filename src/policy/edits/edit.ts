@@ -11,6 +11,12 @@ export function upsert<Item>(items: Item[], item: Item, isSame: (other: Item) =>
     : items.map((other, position) => (position === at ? item : other));
 }
 
+export const withRecord = <Item extends { id: string }>(items: Item[], item: Item): Item[] =>
+  upsert(items, item, ({ id }) => id === item.id);
+
+export const withoutRecord = <Item extends { id: string }>(items: Item[], id: string): Item[] =>
+  items.filter((item) => item.id !== id);
+
 /** Random, so that history and the filter never take a new record for a deleted one. */
 export const newId = (): string => Math.random().toString(36).slice(2, 12);
 
