@@ -18,7 +18,7 @@ export const followDailyTotals = (app: App): Promise<void> =>
     if (lastCopied.get(app) === stamp) return;
 
     const days = await dailyTotals(await app.history(), scope);
-    const copy = keepIfEqual(before, { version: 1, wipeCount: install.wipeCount, days });
+    const copy = keepIfEqual(before, { ...before, wipeCount: install.wipeCount, days });
     dailyTotalsRecord.save(app.ports.derived, copy);
     app.update({ dailyTotals: copy });
     lastCopied.set(app, stamp);
