@@ -1,5 +1,6 @@
 // Builds everything under generated/. `npm ci` runs it.
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildAppIcon } from './app-icon';
 import { buildCatalogVersion } from './catalog-version';
 import { buildChartPage } from './chart-page/build';
 import { buildCountryNames, buildCountryTable } from './countries';
@@ -19,6 +20,7 @@ const BUILDERS: Record<string, () => string | Uint8Array> = {
   'english-words.json': buildEnglishWords,
   'full.bin': buildFullIndex,
   'suffix-rules.json': buildSuffixRules,
+  'icon.png': buildAppIcon,
   'suffixes.bin': buildSuffixIndex,
   'top50.bin': buildTop50Index,
 };
