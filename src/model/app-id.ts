@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
 export const MAX_APP_ID_LENGTH = 255;
-export const appIdSchema = z.string().trim().min(1, 'Choose an app').max(MAX_APP_ID_LENGTH);
+export const appIdSchema = z
+  .string()
+  .trim()
+  .min(1, 'Choose an app')
+  .max(MAX_APP_ID_LENGTH)
+  .overwrite(normaliseAppId);
 
-const TEAM_PREFIX = /^(?:[A-Z0-9]{10})?\./;
+// Some old bundle ids begin with a team id of their own, so there may be two.
+const TEAM_PREFIX = /^(?:(?:[A-Z0-9]{10})?\.)+/;
 const EXTENSION_LABEL =
   /(extension|widgets?|notification(service|content)|intents(ui)?|appex)$|^(nse|share|today|clip)$/i;
 const SHORTEST_PARENT = 3;

@@ -4,6 +4,7 @@ import { isPublicSuffix } from '../../src/model/host';
 
 test.each([
   ['A1B2C3D4E5.com.example.chat', 'com.example.chat'],
+  ['A1B2C3D4E5.A1B2C3D4E5.com.example.old', 'com.example.old'],
   ['.com.apple.mobilesafari', 'com.apple.mobilesafari'],
   ['com.example.chat.NotificationService', 'com.example.chat'],
   ['com.example.chat.ios.ShareExtension', 'com.example.chat.ios'],
