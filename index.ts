@@ -40,6 +40,7 @@ const ports: Ports = {
   notifications,
   safari,
   region,
+  fetch,
   sha256,
   openSettings: () => Linking.openSettings(),
 };

@@ -50,6 +50,11 @@ const safariOf = (phone: SimulatedPhone): SafariBlocker => ({
   openSettings: async () => phone.set({ isSafariBlockerOn: true }),
 });
 
+const fetchOf =
+  (phone: SimulatedPhone): typeof fetch =>
+  (...request) =>
+    phone.state.isOffline ? Promise.reject(new TypeError('Offline')) : fetch(...request);
+
 /** The ports through which the app meets the simulated phone. */
 export const phonePorts = (phone: SimulatedPhone) => ({
   clock: phone.clock,
@@ -59,6 +64,7 @@ export const phonePorts = (phone: SimulatedPhone) => ({
   notifications: notificationsOf(phone),
   safari: safariOf(phone),
   region: () => phone.state.region,
+  fetch: fetchOf(phone),
   sha256: async (bytes: Uint8Array) =>
     new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes))),
   // As if the user allowed everything there.

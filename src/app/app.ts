@@ -18,6 +18,8 @@ export class App {
   readonly phoneTurn = new Mutex();
   /** Held while the log is taken in, and by whatever must not meet that half way. */
   readonly historyTurn = new Mutex();
+  /** Held while the lists' files are written, read or removed. */
+  readonly listsTurn = new Mutex();
   private readonly publishing = new Mutex();
   private publishedRevision: string | null = null;
   private openingHistory: Promise<History> | null = null;

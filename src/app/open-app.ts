@@ -5,6 +5,7 @@ import { momentOf } from '../model/time';
 import { App } from './app';
 import type { Ports } from './ports';
 import { dailyTotalsRecord, findingsRecord, installRecord, setupRecord } from './records';
+import { openShield } from './shield/shield-state';
 
 /** Throws an `UnreadableRecordError` before it writes anything, so the filter keeps its rules. */
 export async function openApp(ports: Ports): Promise<App> {
@@ -22,7 +23,7 @@ export async function openApp(ports: Ports): Promise<App> {
     setup,
     install,
     findings: findingsRecord.loadOrReset(ports.derived),
-    lists: { top50, full },
+    ...(await openShield(ports, { top50, full })),
     suffixes,
     dailyTotals: dailyTotalsRecord.loadOrReset(ports.derived),
     wifiName: null,

@@ -73,6 +73,7 @@ export interface Ports {
   safari: SafariBlocker;
   /** The country code of the phone's region setting. */
   region(): string | null;
+  fetch: typeof fetch;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   /** Shows the system's file picker. Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

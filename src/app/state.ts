@@ -12,9 +12,10 @@ import type { Tier } from '../policy/tiers';
 import { tierOf } from '../policy/trial';
 import type { FilterHealth } from './filter-health';
 import type { DailyTotals, Findings, Install } from './records';
+import type { ShieldState } from './shield/shield-state';
 
 /** What is stored or observed. */
-export interface Given {
+export interface Given extends ShieldState {
   setup: Setup;
   install: Install;
   findings: Findings;

@@ -6,13 +6,22 @@ import { followHistory } from './follow-history';
 import { openApp } from './open-app';
 import type { Ports } from './ports';
 import { enforceRetention } from './retention';
+import { keepListsFresh } from './shield/refresh';
+import { keepSafariRules } from './shield/safari';
 
 const ROUND_EVERY = SECOND;
 
 /** Runs in every round, so it returns at once when it has nothing to do. */
 type Chore = (app: App) => Promise<void>;
 
-const CHORES: Chore[] = [followPhone, followHistory, enforceRetention, followDailyTotals];
+const CHORES: Chore[] = [
+  followPhone,
+  followHistory,
+  enforceRetention,
+  followDailyTotals,
+  keepListsFresh,
+  keepSafariRules,
+];
 
 /** Does every chore once, in order. */
 export async function doChores(app: App): Promise<void> {

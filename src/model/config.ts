@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/;
 
-const address = z
+export const addressSchema = z
   .url()
   .refine((url) => url.startsWith('https://') || LOOPBACK.test(url), 'Use an https address');
 
@@ -10,13 +10,13 @@ const address = z
 export const configSchema = z.object({
   lists: z
     .object({
-      address,
+      address: addressSchema,
       publicKey: z.string().regex(/^[0-9a-f]{64}$/, 'Use an Ed25519 public key in hexadecimal'),
     })
     .optional(),
-  relayAddress: address.optional(),
+  relayAddress: addressSchema.optional(),
   feedbackMailbox: z.email().optional(),
-  sentryDsn: address.optional(),
+  sentryDsn: addressSchema.optional(),
   productId: z.string().min(1).optional(),
   /** This app's own bundle id, which lockdown and device caps spare. */
   ownAppId: z.string().min(1),
