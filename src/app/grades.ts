@@ -3,11 +3,11 @@ import { type AppTotal, listApps, type TrackerHost, trackerHosts } from '../hist
 import type { Scope } from '../history/scope';
 import { type Grading, gradedTrackers, gradingOf } from '../insights/grade';
 import type { Grade } from '../model/grade';
+import { mapInSlices } from '../model/slices';
 import { appNameOf, browserIdsOf } from '../policy/apps';
 import { hasPaidFeatures } from '../policy/tiers';
 import type { App } from './app';
 import { decisionUnder } from './decisions';
-import { mapInSlices } from './map-in-slices';
 import type { AppState } from './state';
 
 export interface GradedApp extends Omit<AppTotal, 'appId'> {

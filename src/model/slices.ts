@@ -11,3 +11,17 @@ export async function inSlices<Result>(work: Generator<void, Result>): Promise<R
   }
   return step.value;
 }
+
+function* mapping<Item, Result>(items: readonly Item[], convert: (item: Item) => Result) {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(convert(item));
+    yield;
+  }
+  return results;
+}
+
+export const mapInSlices = <Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): Promise<Result[]> => inSlices(mapping(items, convert));

@@ -9,13 +9,11 @@ const NO_CAP: TypedCap = { amount: '', unit: 'MB' };
 const MISSING_TARGET = { app: 'Choose an app', network: 'Choose a network' };
 
 /** How much and how often, as it is typed. The travel setup asks the same. */
-export const allowanceDraftSchema = limitSchema
-  .pick({ period: true })
-  .extend({
-    amount: z.string(),
-    unit: z.enum(CAP_UNITS),
-    resetDay: limitSchema.shape.resetDay.unwrap(),
-  });
+export const allowanceDraftSchema = limitSchema.pick({ period: true }).extend({
+  amount: z.string(),
+  unit: z.enum(CAP_UNITS),
+  resetDay: limitSchema.shape.resetDay.unwrap(),
+});
 
 export type AllowanceDraft = z.output<typeof allowanceDraftSchema>;
 

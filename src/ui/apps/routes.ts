@@ -1,5 +1,6 @@
-import { bareScreen } from '../navigation/bare-screen';
 import type { Screens } from '../navigation/routes';
+import { AppScreen } from './app-screen';
+import { AppsScreen } from './apps-screen';
 
 export type AppsRoutes = {
   Apps: undefined;
@@ -7,6 +8,6 @@ export type AppsRoutes = {
 };
 
 export const appsScreens: Screens<AppsRoutes> = {
-  Apps: bareScreen('Apps'),
-  AppDetail: bareScreen('App Detail'),
+  Apps: AppsScreen,
+  AppDetail: AppScreen,
 };

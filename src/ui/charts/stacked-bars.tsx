@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../model/quantities';
+import { formatCount, sum } from '../../model/quantities';
 import { describeParts, Legend } from '../kit/bars';
 import { Column } from '../kit/layout';
 import { type Tone, useTheme } from '../theme';
@@ -27,8 +27,6 @@ interface StackedBarsProps {
   selected?: number | null;
   onSelect?(column: number): void;
 }
-
-const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 function roundUp(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(value, 10)));

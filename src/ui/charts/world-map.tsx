@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { type Country, countryByCode } from '../../catalog/countries';
-import { countOf, formatBytes } from '../../model/quantities';
+import { countOf } from '../../model/quantities';
 import { describeParts } from '../kit/bars';
 import { useTheme } from '../theme';
 import { Chart } from './chart';
@@ -11,29 +11,30 @@ const MOST_DESCRIBED = 10;
 interface WorldMapProps {
   /** The code of the country where arcs start. Without one there are only points. */
   home: string | null;
-  countries: readonly { code: string; bytes: number }[];
+  countries: readonly { code: string; amount: number }[];
+  format(amount: number): string;
   selected?: string | null;
   onSelect?(code: string): void;
 }
 
 const pointOf = ({ lon, lat }: Country): Point => [lon, lat];
 
-export function WorldMap({ home, countries, selected = null, onSelect }: WorldMapProps) {
+export function WorldMap({ home, countries, format, selected = null, onSelect }: WorldMapProps) {
   const { colors, tones } = useTheme();
   const origin = home === null ? null : countryByCode(home);
   const reached = countries
-    .flatMap(({ code, bytes }) => {
+    .flatMap(({ code, amount }) => {
       const country = countryByCode(code);
-      return country ? { ...country, bytes } : [];
+      return country ? { ...country, amount } : [];
     })
-    .sort((a, b) => b.bytes - a.bytes);
-  const mostBytes = reached[0]?.bytes || 1;
+    .sort((a, b) => b.amount - a.amount);
+  const most = reached[0]?.amount || 1;
   const heaviest = reached
     .slice(0, MOST_DESCRIBED)
-    .map(({ name, bytes }) => ({ label: name, value: bytes }));
+    .map(({ name, amount }) => ({ label: name, value: amount }));
   return (
     <Chart
-      description={`World map of ${countOf(reached.length, 'country', 'countries')}. ${describeParts(heaviest, formatBytes)}`}
+      description={`World map of ${countOf(reached.length, 'country', 'countries')}. ${describeParts(heaviest, format)}`}
       style={styles.map}
       onTap={onSelect}
       drawing={{
@@ -42,7 +43,7 @@ export function WorldMap({ home, countries, selected = null, onSelect }: WorldMa
         destinations: reached.map((country) => ({
           code: country.code,
           point: pointOf(country),
-          weight: country.bytes / mostBytes,
+          weight: country.amount / most,
         })),
         selected,
         colors: {

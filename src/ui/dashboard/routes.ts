@@ -1,12 +1,20 @@
-import { bareScreen } from '../navigation/bare-screen';
 import type { Screens } from '../navigation/routes';
+import { CompaniesScreen } from './companies';
+import { CompanyScreen } from './company-screen';
+import { DashboardScreen } from './dashboard-screen';
+import { NewsScreen } from './news';
 
+/** Without `days`, a screen shows all that is kept. */
 export type DashboardRoutes = {
   Dashboard: undefined;
-  CompanyDetail: { companyId: string };
+  Companies: { days?: number };
+  CompanyDetail: { companyId: string; days?: number };
+  News: undefined;
 };
 
 export const dashboardScreens: Screens<DashboardRoutes> = {
-  Dashboard: bareScreen('Dashboard'),
-  CompanyDetail: bareScreen('Company Detail'),
+  Dashboard: DashboardScreen,
+  Companies: CompaniesScreen,
+  CompanyDetail: CompanyScreen,
+  News: NewsScreen,
 };

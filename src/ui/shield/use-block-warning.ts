@@ -1,20 +1,11 @@
 import { useCallback } from 'react';
 import { checkBlock } from '../../app/shield/check-block';
 import type { Breakage } from '../../insights/breakage';
-import { formatCount } from '../../model/quantities';
+import { nameSome } from '../../model/quantities';
 import type { Setup } from '../../model/setup';
 import { appNameOf } from '../../policy/apps';
 import { useConfirm } from '../kit/confirm';
 import { useApp } from '../shell/app-context';
-
-const MOST_NAMED = 3;
-
-/** "A", "A and B", "A, B, C and 4 more". */
-function nameSome(names: string[]): string {
-  const more = names.length - MOST_NAMED;
-  const named = more > 0 ? [...names.slice(0, MOST_NAMED), `${formatCount(more)} more`] : names;
-  return [named.slice(0, -1).join(', '), named.at(-1)].filter(Boolean).join(' and ');
-}
 
 function risksOf({ appIds, known }: Breakage, setup: Setup): string[] {
   const apps = nameSome(appIds.map((id) => appNameOf(setup, id)));

@@ -1,0 +1,22 @@
+import { appSettingsOf } from '../../policy/apps';
+import { changeApp } from '../../policy/edits/apps';
+import { Toggle } from '../kit/toggle';
+import { useEdit } from '../shell/actions';
+import { useAppState } from '../shell/app-context';
+import { useAppName } from '../traffic/rows';
+
+export const useHasInternet = (appId: string): boolean =>
+  useAppState(({ setup }) => !appSettingsOf(setup, appId).internetBlocked);
+
+export function InternetToggle({ appId }: { appId: string }) {
+  const edit = useEdit();
+  const name = useAppName(appId);
+  const turn = (isOn: boolean) =>
+    edit(
+      changeApp(appId, { internetBlocked: !isOn }),
+      isOn
+        ? `Internet is on for ${name}`
+        : `Internet is off for ${name}. Open connections will finish.`,
+    );
+  return <Toggle label={`Internet for ${name}`} value={useHasInternet(appId)} onChange={turn} />;
+}

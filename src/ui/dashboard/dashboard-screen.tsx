@@ -1,0 +1,114 @@
+import Activity from 'lucide-react-native/icons/activity';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Settings from 'lucide-react-native/icons/settings';
+import {
+  type CompanyTotal,
+  listCompanies,
+  type Overview,
+  overview,
+} from '../../history/queries/dashboard';
+import { LIVE, type Scope } from '../../history/scope';
+import { countOf } from '../../model/quantities';
+import { Donut } from '../charts/donut';
+import { HeaderButton } from '../kit/button';
+import { categoryParts } from '../kit/categories';
+import { Headline } from '../kit/headline';
+import { Row } from '../kit/row';
+import { Screen } from '../kit/screen';
+import { Section } from '../kit/section';
+import type { ScreenProps } from '../navigation/routes';
+import { useAnswer } from '../shell/answers';
+import { useScope } from '../shell/app-context';
+import { NoTraffic } from '../traffic/no-traffic';
+import { RangePicker, usePeriod, useRange } from '../traffic/range';
+import { heardFrom } from '../traffic/words';
+import { BlockedToday, WouldBeBlocked } from './blocked-count';
+import { CatchingUp } from './catching-up';
+import { TopCompanies } from './companies';
+import { News } from './news';
+import { ProtectionRow } from './protection-row';
+import { TierBadge } from './tier-badge';
+
+interface Summary {
+  scope: Scope;
+  totals: Overview;
+  companies: CompanyTotal[];
+}
+
+function Lead({ scope, totals, companies: [top] }: Summary) {
+  const period = usePeriod(scope);
+  const made = `${countOf(totals.appCount, 'app')} made ${countOf(totals.contacts, 'contact')}`;
+  if (!top) return <Headline title={`${made} ${period}`} detail="None was with a known company." />;
+  return (
+    <Headline
+      title={heardFrom(top.companyId, top.appCount, period)}
+      detail={`In all, ${made} with ${countOf(totals.companyCount, 'known company', 'known companies')}.`}
+    />
+  );
+}
+
+export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
+  const [days, setDays] = useRange();
+  const scope = useScope(days);
+  const isLive = scope.source === LIVE;
+  const answer = useAnswer(
+    ['dashboard', scope],
+    async (history): Promise<Summary> => ({
+      scope,
+      totals: await overview(history, scope),
+      companies: await listCompanies(history, scope),
+    }),
+  );
+  const summary = answer.data?.totals.contacts ? answer.data : null;
+
+  return (
+    <Screen
+      title="Dashboard"
+      actions={
+        <>
+          <TierBadge />
+          <HeaderButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <CatchingUp />
+      {summary && <Lead {...summary} />}
+      <Section>
+        {isLive ? <BlockedToday /> : <WouldBeBlocked scope={scope} />}
+        <ProtectionRow />
+      </Section>
+      {isLive && <RangePicker days={days} onChange={setDays} />}
+      {summary ? (
+        <>
+          <Section padded>
+            <Donut unit="contacts" parts={categoryParts(summary.totals.byCategory)} />
+          </Section>
+          <TopCompanies companies={summary.companies} days={days} />
+        </>
+      ) : (
+        <NoTraffic scope={scope} answer={answer} />
+      )}
+      <News />
+      <Section>
+        <Row
+          title="Activity"
+          subtitle="Every connection, and the rule that decided it"
+          icon={Activity}
+          tone="orange"
+          onPress={() => navigation.navigate('Activity')}
+        />
+        <Row
+          title="Reports"
+          subtitle="Data by app, network and country"
+          icon={ChartColumn}
+          tone="indigo"
+          onPress={() => navigation.navigate('Reports')}
+        />
+      </Section>
+    </Screen>
+  );
+}
