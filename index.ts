@@ -18,9 +18,11 @@ import { filterControl } from './src/phone/filter';
 import { lazyDatabase } from './src/phone/lazy-database';
 import { network } from './src/phone/network';
 import { notifications } from './src/phone/notifications';
+import { onFileOpened } from './src/phone/opened-files';
 import { region } from './src/phone/region';
 import { safari } from './src/phone/safari';
 import { sha256 } from './src/phone/sha256';
+import { shareFile } from './src/phone/share-file';
 import { TimePicker } from './src/phone/time-picker';
 import { App } from './src/ui/app';
 import type { UiPorts } from './src/ui/ports';
@@ -42,6 +44,8 @@ const ports: Ports = {
   region,
   fetch,
   sha256,
+  shareFile,
+  onFileOpened,
   openSettings: () => Linking.openSettings(),
 };
 

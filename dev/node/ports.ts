@@ -20,4 +20,6 @@ export const nodePorts = async (phone: SimulatedPhone): Promise<Ports> => ({
   settings: memoryStore(),
   derived: memoryStore(),
   pickFile: async () => null,
+  shareFile: async () => {},
+  onFileOpened: () => () => {},
 });

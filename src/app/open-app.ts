@@ -1,8 +1,8 @@
-import { LIVE } from '../history/scope';
 import { installIndex } from '../lists/installed';
 import type { BundledFile } from '../model/bundled-data';
 import { momentOf } from '../model/time';
 import { App } from './app';
+import { sourceRecord } from './files/source';
 import type { Ports } from './ports';
 import { dailyTotalsRecord, findingsRecord, installRecord, setupRecord } from './records';
 import { openShield } from './shield/shield-state';
@@ -31,7 +31,8 @@ export async function openApp(ports: Ports): Promise<App> {
     moment: momentOf(ports.clock),
     health: permission === 'on' ? { kind: 'checking', unanswered: 0 } : { kind: permission },
     meters: [],
-    source: LIVE,
+    source: sourceRecord.loadOrReset(ports.derived).source,
+    reportImport: null,
     historyRevision: 0,
     catchUpShare: null,
     upkeepError: null,

@@ -77,6 +77,10 @@ export interface Ports {
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   /** Shows the system's file picker. Null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Offers the text as a file in the share sheet, and leaves no copy behind. */
+  shareFile(name: string, text: string): Promise<void>;
+  /** Hands over each file that is opened with this app, those that wait too. Returns the unsubscribe. */
+  onFileOpened(listener: (file: PickedFile) => void): () => void;
   /** Opens this app's page in Settings. */
   openSettings(): Promise<void>;
 }

@@ -10,6 +10,7 @@ import type { CompileFacts } from '../policy/compile/facts';
 import { newId } from '../policy/edits/edit';
 import type { Tier } from '../policy/tiers';
 import { tierOf } from '../policy/trial';
+import type { ReportImport } from './files/reports';
 import type { FilterHealth } from './filter-health';
 import type { DailyTotals, Findings, Install } from './records';
 import type { ShieldState } from './shield/shield-state';
@@ -31,6 +32,7 @@ export interface Given extends ShieldState {
   meters: MeterReading[];
   /** What the screens show: live traffic, or an imported report. */
   source: Source;
+  reportImport: ReportImport | null;
   /** Grows whenever history changes. */
   historyRevision: number;
   /** From 0 to 1 while a long log is being read. */

@@ -2,6 +2,7 @@ import { SECOND } from '../model/time';
 import type { App } from './app';
 import { followPhone } from './catch-up';
 import { followDailyTotals } from './daily-totals';
+import { followSource } from './files/source';
 import { followHistory } from './follow-history';
 import { openApp } from './open-app';
 import type { Ports } from './ports';
@@ -18,6 +19,7 @@ const CHORES: Chore[] = [
   followPhone,
   followHistory,
   enforceRetention,
+  followSource,
   followDailyTotals,
   keepListsFresh,
   keepSafariRules,

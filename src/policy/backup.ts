@@ -48,3 +48,55 @@ export async function readBackup(file: PickedFile): Promise<Setup> {
 }
 
 export const writeBackup = (setup: Setup): string => `${JSON.stringify(setup, null, 2)}\n`;
+
+/** The records of each part of a setup, under the name that the user knows it by. */
+const partsOf = (setup: Setup): Record<string, readonly unknown[]> => ({
+  'Tracker lists': setup.enabledLists,
+  Allowlist: setup.allowlist,
+  'Domain blocks': setup.domainBlocks.map(({ domain, scope }) => ({ id: domain, scope })),
+  'Company blocks': setup.companyBlocks.map((block) => ({ ...block, id: block.companyId })),
+  'App settings': setup.apps,
+  'Domain rules for apps': [
+    ...setup.appDomainRules.map((rule) => ({ ...rule, id: `${rule.domain} ${rule.appId}` })),
+    ...setup.notNeeded,
+  ],
+  Profiles: setup.profiles,
+  Groups: setup.groups,
+  Limits: setup.limits,
+  Schedules: setup.schedules,
+  Networks: setup.networks,
+  'Other settings': Object.entries({
+    ...setup.settings,
+    hotspotProfileId: setup.hotspotProfileId,
+    travel: setup.travel,
+  }).map(([id, value]) => ({ id, value })),
+});
+
+export interface PartChange {
+  part: string;
+  added: number;
+  changed: number;
+  removed: number;
+}
+
+const byIdentity = (records: readonly unknown[] = []) =>
+  new Map(
+    records.map((record) => {
+      const content = JSON.stringify(record);
+      const hasId = typeof record === 'object' && record !== null && 'id' in record;
+      return [hasId ? record.id : content, content];
+    }),
+  );
+
+/** What restoring `next` would do to `current`. Parts that stay as they are are left out. */
+export function changesOnRestore(current: Setup, next: Setup): PartChange[] {
+  const nextParts = partsOf(next);
+  // Parsing puts the fields of edited records in the order of a backup's.
+  return Object.entries(partsOf(parseSetup(current))).flatMap(([part, records]) => {
+    const [before, after] = [byIdentity(records), byIdentity(nextParts[part])];
+    const kept = [...after].filter(([id]) => before.has(id));
+    const changed = kept.filter(([id, content]) => before.get(id) !== content).length;
+    const [added, removed] = [after.size - kept.length, before.size - kept.length];
+    return added + changed + removed > 0 ? { part, added, changed, removed } : [];
+  });
+}
