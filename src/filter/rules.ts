@@ -10,14 +10,17 @@ import { Table } from './table';
 /** The row that decided a flow. Null when none did, and the flow is allowed. */
 export type Decision = AllowRow | BlockRow | null;
 
-const NO_FLOW = { appId: '', appDomain: null, host: null, domains: [], local: false };
-
+// Facts are spelled out, here and below, because spreading them would cost more than a verdict.
 const factsWithoutFlow = (moment: Moment, network: NetworkStay, profile: string | null): Facts => ({
-  ...NO_FLOW,
   moment,
   network,
   profile,
   isExhausted: () => false,
+  appId: '',
+  appDomain: null,
+  host: null,
+  domains: [],
+  local: false,
 });
 
 /** A snapshot and its indexes, ready to answer. */
@@ -53,7 +56,8 @@ export class Rules {
   factsOf({ appId, host, local }: Endpoints, situation: Situation): Facts {
     const appDomain = spelledDomain(appId, (domain) => this.isPublicSuffix(domain));
     const domains = host === null ? [] : domainsCovering(host);
-    return { ...situation, appId, appDomain, host, domains, local };
+    const { moment, network, profile, isExhausted } = situation;
+    return { moment, network, profile, isExhausted, appId, appDomain, host, domains, local };
   }
 
   decide(facts: Facts): Decision {
