@@ -11,8 +11,10 @@ const FRAMED_WIDTH = 800;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const FRAMED_INSETS = { ...NO_INSETS, top: 50, bottom: 22 };
 
+export const useIsFramed = () => useWindowDimensions().width >= FRAMED_WIDTH;
+
 function SafeAreaProvider({ children }: { children: ReactNode }) {
-  const insets = useWindowDimensions().width >= FRAMED_WIDTH ? FRAMED_INSETS : NO_INSETS;
+  const insets = useIsFramed() ? FRAMED_INSETS : NO_INSETS;
   return <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
 }
 

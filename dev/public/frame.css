@@ -90,6 +90,10 @@ body > div:has([aria-modal]) {
   margin: auto;
   text-align: center;
   line-height: 1.4;
+
+  & h1 {
+    font-size: 22px;
+  }
 }
 
 @media (min-width: 800px) {

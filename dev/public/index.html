@@ -11,6 +11,5 @@
   </head>
   <body>
     <main id="root"></main>
-    <div id="panel"></div>
   </body>
 </html>

@@ -1,0 +1,17 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { Ports } from '../../src/app/ports';
+import type { Config } from '../../src/model/config';
+import { openDatabase } from '../../src/phone/database';
+import { phonePorts } from '../phone/phone-ports';
+import type { SimulatedPhone } from '../phone/simulated-phone';
+import { bundled } from './bundled';
+
+/** The app's ports in a browser. Everything outlives a reload. */
+export const browserPorts = async (phone: SimulatedPhone, config: Config): Promise<Ports> => ({
+  ...phonePorts(phone),
+  config,
+  bundled,
+  database: await openDatabase(),
+  settings: createMMKV({ id: 'settings' }),
+  derived: createMMKV({ id: 'derived' }),
+});

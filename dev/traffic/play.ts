@@ -1,0 +1,46 @@
+import type { Connection, SimulatedPhone } from '../phone/simulated-phone';
+
+/** The app takes the log in this often, so that the log stays small. */
+const SETTLE_EVERY = 10_000;
+
+export interface Stage {
+  phone: SimulatedPhone;
+  settle(): Promise<void>;
+}
+
+export interface Progress {
+  signal: AbortSignal;
+  report(share: number): void;
+}
+
+export interface Played {
+  count: number;
+  blocked: number;
+}
+
+/** Sends connections through the filter a batch at a time, leaving the page free in between. */
+export async function play(
+  { phone, settle }: Stage,
+  batches: Iterable<Connection[]> | AsyncIterable<Connection[]>,
+  total: number,
+  progress?: Progress,
+): Promise<Played> {
+  const played = { count: 0, blocked: 0 };
+  let settledAt = 0;
+  for await (const batch of batches) {
+    if (progress?.signal.aborted) break;
+    const outcomes = await phone.connect(batch);
+    played.count += outcomes.length;
+    played.blocked += outcomes.filter((isAllowed) => !isAllowed).length;
+    progress?.report(played.count / total);
+    if (played.count - settledAt < SETTLE_EVERY) continue;
+    await settle();
+    settledAt = played.count;
+  }
+  // The connections may have taken the filter to another network.
+  const { isOffline } = phone.state;
+  await phone.join();
+  phone.set({ isOffline });
+  await settle();
+  return played;
+}
