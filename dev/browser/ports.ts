@@ -5,12 +5,14 @@ import { openDatabase } from '../../src/phone/database';
 import { phonePorts } from '../phone/phone-ports';
 import type { SimulatedPhone } from '../phone/simulated-phone';
 import { bundled } from './bundled';
+import { pickFile } from './documents';
 
 /** The app's ports in a browser. Everything outlives a reload. */
 export const browserPorts = async (phone: SimulatedPhone, config: Config): Promise<Ports> => ({
   ...phonePorts(phone),
   config,
   bundled,
+  pickFile,
   database: await openDatabase(),
   settings: createMMKV({ id: 'settings' }),
   derived: createMMKV({ id: 'derived' }),

@@ -12,9 +12,7 @@ const USUAL_PLACES = [
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const folders: string[] = PATH.split(delimiter);
-  const onPath = COMMANDS.flatMap((name) =>
-    folders.map((folder) => join(folder, name)),
-  );
+  const onPath = COMMANDS.flatMap((name) => folders.map((folder) => join(folder, name)));
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : [...onPath, ...USUAL_PLACES, chromium.executablePath()];

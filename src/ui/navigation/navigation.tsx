@@ -72,9 +72,11 @@ interface NavigationProps {
   banner?: ReactNode;
   /** Wraps each screen, so that one that crashes leaves the bars standing. */
   ScreenBoundary?: Wrapper;
+  /** What has to navigate without being a screen. */
+  children?: ReactNode;
 }
 
-export function Navigation({ banner, ScreenBoundary = Fragment }: NavigationProps) {
+export function Navigation({ banner, ScreenBoundary = Fragment, children }: NavigationProps) {
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -103,6 +105,7 @@ export function Navigation({ banner, ScreenBoundary = Fragment }: NavigationProp
             </Tabs.Screen>
           ))}
         </Tabs.Navigator>
+        {children}
       </NavigationContainer>
     </BannerContext>
   );
