@@ -44,7 +44,8 @@ body > div:has([aria-modal]) {
   contain: strict;
 
   & :is([dir], input, textarea) {
-    font-family: var(--font);
+    /* biome-ignore lint/complexity/noImportantStyles: the tab bar sets its font inline */
+    font-family: var(--font) !important;
     letter-spacing: -0.018em;
   }
 

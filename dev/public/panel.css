@@ -176,6 +176,7 @@
       calc(var(--display-left) + var(--display-width) + var(--panel-gap));
     width: var(--panel-width);
     max-height: none;
+    background: none;
   }
 
   .panel-body {

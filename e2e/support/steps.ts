@@ -48,7 +48,7 @@ export async function openTab(page: Page, name: TabName) {
 
 /** The screen in front, with its bar. Covered screens stay in the page. */
 export const frontScreen = (page: Page) =>
-  page.locator('[aria-hidden="false"]:has(.stack-header:visible)').last();
+  page.locator('div:has(> div > div > .stack-header):visible');
 
 export async function openPanel(page: Page) {
   await page.getByRole('button', { name: 'Device panel', expanded: false }).click();
