@@ -14,7 +14,7 @@ export interface ListSection<Item> {
 export interface ListProps<Item> {
   /** A section without items is left out. */
   sections: readonly ListSection<Item>[];
-  keyOf(item: Item): string;
+  keyOf(item: NoInfer<Item>): string;
   renderItem(item: Item): ReactElement;
   /** Above the rows, scrolling with them. */
   header?: ReactNode;

@@ -12,7 +12,7 @@ import { inOrderOf } from './in-order-of';
  */
 export function useSteadyOrder<Item>(
   ranked: readonly Item[] | undefined,
-  keyOf: (item: NoInfer<Item>) => string,
+  keyOf: (item: Item) => string,
   answer: UseQueryResult<unknown>,
 ) {
   const [held, setHeld] = useState<readonly string[] | null>(null);
