@@ -19,6 +19,7 @@ import { lazyDatabase } from './src/phone/lazy-database';
 import { network } from './src/phone/network';
 import { notifications } from './src/phone/notifications';
 import { onFileOpened } from './src/phone/opened-files';
+import { pickFile } from './src/phone/pick-file';
 import { region } from './src/phone/region';
 import { safari } from './src/phone/safari';
 import { sha256 } from './src/phone/sha256';
@@ -44,6 +45,7 @@ const ports: Ports = {
   region,
   fetch,
   sha256,
+  pickFile,
   shareFile,
   onFileOpened,
   openSettings: () => Linking.openSettings(),
