@@ -11,7 +11,7 @@ import { useJob } from './use-job';
 const MAX_MEGABYTES = 100_000;
 const MILLISECONDS_PER_MEGABYTE = 40;
 const EXAMPLE = {
-  appId: 'example.chatterbox.Chatterbox',
+  appId: 'example.chatterbox.ChatterboxClub',
   domain: 'api.chatterbox.example',
   ip: '52.208.1.1',
   megabytes: 1,

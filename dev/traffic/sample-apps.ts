@@ -124,7 +124,7 @@ export const SAMPLE_APPS: SampleApp[] = [
     chattiness: 0.12,
   },
   {
-    id: 'example.chatterbox.Chatterbox',
+    id: 'example.chatterbox.ChatterboxClub',
     use: 7,
     kilobytes: 60,
     content: [
@@ -169,6 +169,7 @@ export const SAMPLE_APPS: SampleApp[] = [
       ...MESSAGING,
       ...FRAUD_CHECKS,
       ['cdn4.forter.com', 'US'],
+      ['mpsnare.iesnare.com', 'US'],
     ],
     chattiness: 0.4,
   },
