@@ -5,7 +5,8 @@ import { openDatabase } from '../../src/phone/database';
 import { phonePorts } from '../phone/phone-ports';
 import type { SimulatedPhone } from '../phone/simulated-phone';
 import { bundled } from './bundled';
-import { pickFile } from './documents';
+import { pickFile, shareFile } from './documents';
+import { onFileOpened } from './opened-files';
 
 /** The app's ports in a browser. Everything outlives a reload. */
 export const browserPorts = async (phone: SimulatedPhone, config: Config): Promise<Ports> => ({
@@ -13,6 +14,8 @@ export const browserPorts = async (phone: SimulatedPhone, config: Config): Promi
   config,
   bundled,
   pickFile,
+  shareFile,
+  onFileOpened,
   database: await openDatabase(),
   settings: createMMKV({ id: 'settings' }),
   derived: createMMKV({ id: 'derived' }),

@@ -5,6 +5,7 @@ import { ClockCard } from './clock-card';
 import { ConnectionCard } from './connection-card';
 import { MailCard, NotificationsCard } from './message-cards';
 import { NetworkCard } from './network-card';
+import { ShareCard } from './share-card';
 import { PermissionsCard, PhoneCard } from './system-cards';
 import { TrafficCard } from './traffic-card';
 
@@ -17,6 +18,7 @@ function Cards() {
       <div className="cards">
         <div>
           <TrafficCard />
+          <ShareCard />
           <ConnectionCard />
           <NetworkCard />
           <NotificationsCard />

@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import type { App as RunningApp } from '../app/app';
 import type { Ports } from '../app/ports';
 import { runningApp, startUpkeep } from '../app/upkeep';
+import type { PickedFile } from '../model/picked-file';
+import { OpenedFile } from './import/opened-file';
 import { KitProvider } from './kit/kit-provider';
 import { Page } from './kit/screen';
 import { LoadingState } from './kit/states';
@@ -32,8 +34,16 @@ function Screens({ app }: { app: RunningApp }) {
     return isInFront ? startUpkeep(app) : undefined;
   }, [app, isInFront]);
 
+  // A file that arrives during onboarding waits here.
+  const [openedFile, setOpenedFile] = useState<PickedFile>();
+  useEffect(() => app.ports.onFileOpened(setOpenedFile), [app]);
+
   const isOnboarded = useAppState(({ install }) => install.trial !== null);
-  return isOnboarded ? <Navigation banner={<Banner />} /> : <Onboarding />;
+  return isOnboarded ? (
+    <Navigation banner={<Banner />}>{openedFile && <OpenedFile file={openedFile} />}</Navigation>
+  ) : (
+    <Onboarding />
+  );
 }
 
 function Startup({ ports }: { ports: Ports }) {

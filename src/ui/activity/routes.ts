@@ -1,12 +1,17 @@
-import { bareScreen } from '../navigation/bare-screen';
+import type { ActivitySearch } from '../../app/fixing/activity';
 import type { Screens } from '../navigation/routes';
+import { ActivityScreen } from './activity-screen';
+import { CheckDomainScreen } from './check-domain-screen';
+import { RepairScreen } from './repair-screen';
 
 export type ActivityRoutes = {
-  Activity: { appId?: string } | undefined;
+  Activity: ActivitySearch | undefined;
+  CheckDomain: { appId?: string } | undefined;
   Repair: { appId: string };
 };
 
 export const activityScreens: Screens<ActivityRoutes> = {
-  Activity: bareScreen('Activity'),
-  Repair: bareScreen('Repair'),
+  Activity: ActivityScreen,
+  CheckDomain: CheckDomainScreen,
+  Repair: RepairScreen,
 };

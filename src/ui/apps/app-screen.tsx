@@ -6,6 +6,7 @@ import { appDetailOf } from '../../app/monitor/app-detail';
 import type { AppTotal } from '../../history/queries/apps';
 import type { Scope } from '../../history/scope';
 import { countOf } from '../../model/quantities';
+import { PauseNotices, PauseRow } from '../activity/pause';
 import { Avatar } from '../kit/avatar';
 import { HeaderButton } from '../kit/button';
 import { Headline } from '../kit/headline';
@@ -60,6 +61,7 @@ function Controls({ appId }: { appId: string }) {
         tone="orange"
         onPress={() => stack.navigate('Activity', { appId })}
       />
+      <PauseRow appId={appId} />
       <Row
         title="This app isn’t working"
         icon={Wrench}
@@ -81,6 +83,7 @@ export function AppScreen({ route }: ScreenProps<'AppDetail'>) {
 
   const header = !answer.isPending && (
     <>
+      <PauseNotices appId={appId} />
       {data?.total && <Lead total={data.total} scope={scope} />}
       {data?.total && <GradeCard grades={data.grades} />}
       <Controls appId={appId} />

@@ -1,10 +1,6 @@
-import { bareScreen } from '../navigation/bare-screen';
 import type { Screens } from '../navigation/routes';
+import { BackupScreen } from './backup-screen';
 
-export type BackupRoutes = {
-  Backup: undefined;
-};
+export type BackupRoutes = { Backup: undefined };
 
-export const backupScreens: Screens<BackupRoutes> = {
-  Backup: bareScreen('Backup'),
-};
+export const backupScreens: Screens<BackupRoutes> = { Backup: BackupScreen };

@@ -9,7 +9,9 @@ import {
 } from '../../history/queries/dashboard';
 import { LIVE, type Scope } from '../../history/scope';
 import { countOf } from '../../model/quantities';
+import { PauseNotices } from '../activity/pause';
 import { Donut } from '../charts/donut';
+import { SourceSwitcher } from '../import/source-switcher';
 import { HeaderButton } from '../kit/button';
 import { categoryParts } from '../kit/categories';
 import { Headline } from '../kit/headline';
@@ -75,6 +77,8 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
         </>
       }
     >
+      <SourceSwitcher />
+      <PauseNotices />
       <CatchingUp />
       {summary && <Lead {...summary} />}
       <Section>

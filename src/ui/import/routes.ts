@@ -1,10 +1,6 @@
-import { bareScreen } from '../navigation/bare-screen';
 import type { Screens } from '../navigation/routes';
+import { ImportScreen } from './import-screen';
 
-export type ImportRoutes = {
-  ImportReport: undefined;
-};
+export type ImportRoutes = { ImportReport: undefined };
 
-export const importScreens: Screens<ImportRoutes> = {
-  ImportReport: bareScreen('Import Report'),
-};
+export const importScreens: Screens<ImportRoutes> = { ImportReport: ImportScreen };

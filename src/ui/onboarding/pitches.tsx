@@ -22,7 +22,7 @@ const WITHOUT_FILTER: Point[] = [
     icon: FileSearch,
     tone: 'blue',
     title: 'Import your App Privacy Report',
-    text: 'iOS can record a week of every app’s contacts. Open that report here to see companies and grades.',
+    text: 'Turn on Settings › Privacy & Security › App Privacy Report. Later, tap Share there and choose this app to see companies and grades.',
   },
   {
     icon: Compass,

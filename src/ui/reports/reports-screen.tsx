@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { type UsageReport, usageReportOf } from '../../app/monitor/usage-report';
 import { LIVE } from '../../history/scope';
 import { countOf, formatBytes } from '../../model/quantities';
+import { CsvSection } from '../backup/csv-section';
 import { Headline } from '../kit/headline';
 import { ListScreen } from '../kit/list-screen';
 import { Notice } from '../kit/notice';
@@ -92,7 +93,12 @@ export function ReportsScreen() {
       keyOf={placeKey}
       renderItem={(total) => <PlaceRow total={total} scope={scope} />}
       empty={<NoTraffic scope={scope} answer={answer} />}
-      footer={<Caveats />}
+      footer={
+        <>
+          {charts && <CsvSection scope={scope} />}
+          <Caveats />
+        </>
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { enableFilter } from '../../app/onboarding';
 import { UnreadableHistoryError } from '../../history/prepare';
 import { messageOf } from '../../model/errors';
+import { ReportLine } from '../import/source-switcher';
 import { Notice } from '../kit/notice';
 import { useStack } from '../navigation/routes';
 import { useAttempt } from './actions';
@@ -79,6 +80,7 @@ export function Banner() {
     <>
       <FilterNotice />
       <UpkeepNotice />
+      <ReportLine />
     </>
   );
 }

@@ -1,0 +1,44 @@
+import type { Entry } from '../../app/fixing/activity';
+import { destinationLabel } from '../../history/destination';
+import { explain } from '../../insights/explain';
+import { countOf } from '../../model/quantities';
+import { appNameOf } from '../../policy/apps';
+import { Avatar } from '../kit/avatar';
+import { CategoryChip, Chip } from '../kit/chip';
+import { Inline } from '../kit/layout';
+import { Row } from '../kit/row';
+import { useApp, useAppState } from '../shell/app-context';
+import { facts } from '../traffic/words';
+import { timeOf } from './times';
+import { lookOf } from './verdict-look';
+
+interface EntryRowProps {
+  entry: Entry;
+  isLive: boolean;
+  onPress(): void;
+}
+
+export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
+  const { clock } = useApp().ports;
+  const setup = useAppState((state) => state.setup);
+  const { appId, startedAt, count, category, blocked, rule } = entry;
+  const appName = appNameOf(setup, appId);
+  const { icon, was, wouldBe } = lookOf(entry);
+  return (
+    <Row
+      leading={<Avatar name={appName} />}
+      title={destinationLabel(entry)}
+      subtitle={facts(appName, timeOf(clock, startedAt), count > 1 && countOf(count, 'time'))}
+      onPress={onPress}
+    >
+      <Inline gap="xs">
+        <Chip
+          icon={icon}
+          tone={blocked ? 'red' : 'gray'}
+          label={facts(isLive ? was : wouldBe, rule && explain(setup, appId, entry).label)}
+        />
+        {category !== 'unknown' && <CategoryChip category={category} />}
+      </Inline>
+    </Row>
+  );
+}
