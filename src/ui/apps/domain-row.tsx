@@ -1,27 +1,21 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type HostStanding, standingOf } from '../../app/monitor/app-detail';
 import { destinationLabel } from '../../history/destination';
 import type { AppDestination } from '../../history/queries/destinations';
-import type { NeededStatus } from '../../insights/needed';
 import { markNotNeeded } from '../../policy/edits/apps';
 import { SmallButton } from '../kit/button';
 import { CategoryChip, Chip } from '../kit/chip';
-import { Column, Inline } from '../kit/layout';
+import { Inline } from '../kit/layout';
 import { Row } from '../kit/row';
 import { Text } from '../kit/text';
 import { Toggle } from '../kit/toggle';
 import { useEdit } from '../shell/actions';
 import { useAppState } from '../shell/app-context';
+import { SPACE } from '../theme';
 import { companyNameOf, describeCounts, facts } from '../traffic/words';
 import { useDomainSwitch } from './use-domain-switch';
-
-const WHY_NEEDED: Record<NonNullable<NeededStatus>, string | null> = {
-  firstParty: null,
-  breaksApps: 'Blocking it is known to break apps.',
-  learned: 'The app kept retrying and stalled without it, so lists now let it through.',
-  maybe: 'The app went quiet after this was blocked.',
-};
 
 function VerdictChip({ standing, isReport }: { standing: HostStanding; isReport: boolean }) {
   const { isBlocked, isBlockedNow, decidedBy } = standing;
@@ -34,30 +28,39 @@ function VerdictChip({ standing, isReport }: { standing: HostStanding; isReport:
   return decidedBy === 'appDomainAllow' && <Chip label="Allowed by you" />;
 }
 
-function Controls({ appId, standing }: { appId: string; standing: HostStanding }) {
-  const { host, isBlocked, needed } = standing;
+function Advice({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <View style={styles.advice}>
+      <Text variant="footnote" color="secondary" style={styles.words}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function NeededAdvice({ appId, standing }: { appId: string; standing: HostStanding }) {
+  const { host, needed } = standing;
   const edit = useEdit();
   const flip = useDomainSwitch(appId);
-  const unlearn = () =>
-    edit(markNotNeeded({ appId, domain: host }), `${host} no longer counts as needed`);
-  return (
-    <Column gap="xs" centered>
-      <Toggle
-        label={`Block ${host}`}
-        value={isBlocked}
-        onChange={(blocked) => flip(standing, blocked)}
-      />
-      {needed === 'maybe' && (
+  if (needed === 'maybe') {
+    return (
+      <Advice text="May be needed: the app went quiet after this was blocked.">
         <SmallButton
           label="Allow"
           spokenLabel={`Allow ${host}`}
           onPress={() => flip(standing, false)}
         />
-      )}
-      {needed === 'learned' && (
-        <SmallButton label="Undo" spokenLabel={`Undo: ${host} is not needed`} onPress={unlearn} />
-      )}
-    </Column>
+      </Advice>
+    );
+  }
+  if (needed !== 'learned') return null;
+  const unlearn = () =>
+    edit(markNotNeeded({ appId, domain: host }), `${host} no longer counts as needed`);
+  return (
+    <Advice text="The app stalled without it and kept retrying, so lists now let it through.">
+      <SmallButton label="Undo" spokenLabel={`Undo: ${host} is not needed`} onPress={unlearn} />
+    </Advice>
   );
 }
 
@@ -69,26 +72,42 @@ interface DomainRowProps {
 export const DomainRow = memo(function DomainRow({ appId, destination }: DomainRowProps) {
   const { companyId, category, contacts, bytes, blocked, pageOnly } = destination;
   const standing = useAppState((state) => standingOf(state, appId, destination));
-  const needed = standing?.needed;
-  const why = needed && WHY_NEEDED[needed];
-  return (
-    <Row
-      title={destinationLabel(destination)}
-      subtitle={facts(companyId && companyNameOf(companyId), describeCounts({ contacts, bytes }))}
-      accessory={standing && <Controls appId={appId} standing={standing} />}
-    >
-      <Inline gap="xs">
-        <CategoryChip category={category} />
-        {standing && <VerdictChip standing={standing} isReport={blocked === null} />}
-        {needed === 'maybe' && <Chip label="May be needed" tone="yellow" />}
-        {needed && needed !== 'maybe' && <Chip label="Needed" tone="blue" />}
-        {pageOnly && <Chip label="From a page you opened" />}
-      </Inline>
-      {why && (
-        <Text variant="footnote" color="secondary">
-          {why}
-        </Text>
-      )}
-    </Row>
+  const flip = useDomainSwitch(appId);
+  const toggle = standing && (
+    <Toggle
+      label={`Block ${standing.host}`}
+      value={standing.isBlocked}
+      onChange={(isOn) => flip(standing, isOn)}
+    />
   );
+  return (
+    <>
+      <Row
+        dense
+        title={destinationLabel(destination)}
+        subtitle={facts(companyId && companyNameOf(companyId), describeCounts({ contacts, bytes }))}
+        accessory={toggle}
+      >
+        <Inline gap="xs">
+          <CategoryChip category={category} />
+          {standing && <VerdictChip standing={standing} isReport={blocked === null} />}
+          {standing?.needed && standing.needed !== 'maybe' && <Chip label="Needed" tone="blue" />}
+          {pageOnly && <Chip label="From a page you opened" />}
+        </Inline>
+      </Row>
+      {standing && <NeededAdvice appId={appId} standing={standing} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  advice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginTop: -SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.xs,
+  },
+  words: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { Row } from '../kit/row';
 import { Section } from '../kit/section';
 import { Text } from '../kit/text';
 import { PaidNotice, usePaid } from '../shell/paid';
-import { CATEGORY_TONES } from '../theme';
+import { CATEGORY_TONES, SPACE } from '../theme';
 
 function verdictOf({ score, isCapped }: Grading): string {
   if (isCapped) return 'B at best, because it tried to reach a Top 50 tracker.';
@@ -18,18 +18,25 @@ function verdictOf({ score, isCapped }: Grading): string {
     : 'Each unblocked tracker costs points.';
 }
 
-function Arithmetic({ unblocked }: Grading) {
-  return TRACKER_CATEGORIES.map((category) => (
-    <View key={category} style={styles.term}>
-      <Dot tone={CATEGORY_TONES[category]} />
-      <Text variant="footnote" style={styles.name}>
-        {`${unblocked[category]} ${CATEGORY_NAMES[category].toLowerCase()} × ${PENALTIES[category]}`}
-      </Text>
-      <Text variant="footnote" color="secondary">
-        {unblocked[category] > 0 ? `−${unblocked[category] * PENALTIES[category]}` : '0'}
-      </Text>
+function Arithmetic({ now, withNothingBlocked }: GradeReport) {
+  const contacted = withNothingBlocked.unblocked;
+  const categories = TRACKER_CATEGORIES.filter((category) => contacted[category] > 0);
+  if (categories.length === 0) return null;
+  return (
+    <View style={styles.terms}>
+      {categories.map((category) => (
+        <View key={category} accessible style={styles.term}>
+          <Dot tone={CATEGORY_TONES[category]} />
+          <Text variant="footnote" style={styles.name}>
+            {`${CATEGORY_NAMES[category]}: ${now.unblocked[category]} of ${contacted[category]} unblocked`}
+          </Text>
+          <Text variant="footnote" color={now.unblocked[category] > 0 ? 'red' : 'secondary'}>
+            {`${now.unblocked[category]} × −${PENALTIES[category]}`}
+          </Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 export function GradeCard({ grades }: { grades: GradeReport | null }) {
@@ -50,14 +57,11 @@ export function GradeCard({ grades }: { grades: GradeReport | null }) {
         title={`Scores ${now.score} of ${FULL_SCORE}`}
         subtitle={verdictOf(now)}
         leading={<GradeBadge grade={now.grade} size={56} />}
-      >
-        <View>
-          <Arithmetic {...now} />
-        </View>
-      </Row>
+      />
+      <Arithmetic {...grades} />
       <Row
         title="With nothing blocked"
-        value={`${withNothingBlocked.score}`}
+        value={`${withNothingBlocked.score} of ${FULL_SCORE}`}
         badge={<GradeBadge grade={withNothingBlocked.grade} />}
       />
     </Section>
@@ -65,6 +69,7 @@ export function GradeCard({ grades }: { grades: GradeReport | null }) {
 }
 
 const styles = StyleSheet.create({
+  terms: { gap: 2, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   term: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1 },
 });

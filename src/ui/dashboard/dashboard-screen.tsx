@@ -23,7 +23,7 @@ import { useAnswer } from '../shell/answers';
 import { useScope } from '../shell/app-context';
 import { NoTraffic } from '../traffic/no-traffic';
 import { RangePicker, usePeriod, useRange } from '../traffic/range';
-import { heardFrom } from '../traffic/words';
+import { facts, heardFrom } from '../traffic/words';
 import { BlockedToday, WouldBeBlocked } from './blocked-count';
 import { CatchingUp } from './catching-up';
 import { TopCompanies } from './companies';
@@ -39,12 +39,18 @@ interface Summary {
 
 function Lead({ scope, totals, companies: [top] }: Summary) {
   const period = usePeriod(scope);
-  const made = `${countOf(totals.appCount, 'app')} made ${countOf(totals.contacts, 'contact')}`;
-  if (!top) return <Headline title={`${made} ${period}`} detail="None was with a known company." />;
   return (
     <Headline
-      title={heardFrom(top.companyId, top.appCount, period)}
-      detail={`In all, ${made} with ${countOf(totals.companyCount, 'known company', 'known companies')}.`}
+      title={
+        top
+          ? heardFrom(top.companyId, top.appCount, period)
+          : `No known company heard from your apps ${period}`
+      }
+      detail={facts(
+        countOf(totals.appCount, 'app'),
+        countOf(totals.companyCount, 'company', 'companies'),
+        countOf(totals.contacts, 'contact'),
+      )}
     />
   );
 }
@@ -66,15 +72,13 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   return (
     <Screen
       title="Dashboard"
+      besideTitle={<TierBadge />}
       actions={
-        <>
-          <TierBadge />
-          <HeaderButton
-            label="Settings"
-            icon={Settings}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </>
+        <HeaderButton
+          label="Settings"
+          icon={Settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
       }
     >
       <SourceSwitcher />
@@ -100,7 +104,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <Section>
         <Row
           title="Activity"
-          subtitle="Every connection, and the rule that decided it"
+          subtitle="Each connection, as it happens"
           icon={Activity}
           tone="orange"
           onPress={() => navigation.navigate('Activity')}

@@ -74,6 +74,17 @@ export function Avatar({
   );
 }
 
+/** A country's two letters, in the colour that it has on the map. */
+export function CodeTile({ code, size }: { code: string; size: number }) {
+  return (
+    <Tile aria-hidden size={size} color={useTheme().tones.blue.soft}>
+      <Letter size={size * 0.75} color="blue">
+        {code}
+      </Letter>
+    </Tile>
+  );
+}
+
 export function GradeBadge({ grade, size = 28 }: { grade: Grade | null; size?: number }) {
   const { colors, tones } = useTheme();
   const tone = grade ? GRADE_TONES[grade] : 'gray';

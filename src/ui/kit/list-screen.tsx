@@ -7,7 +7,7 @@ export function ListScreen<Item>({
   actions,
   header,
   ...list
-}: ChromeProps & ListProps<Item>) {
+}: Omit<ChromeProps, 'besideTitle'> & ListProps<Item>) {
   const { top, scrollProps, paddingTop } = useScreenChrome({ title, actions });
   return (
     <GroupedList

@@ -10,6 +10,8 @@ import { Text, type TextColor } from './text';
 
 export interface RowProps {
   title: string;
+  /** Smaller type for the title, so that a host name seldom has to break. */
+  dense?: boolean;
   subtitle?: string;
   /** At the end of the row, or below the title when both do not fit. */
   value?: string;
@@ -79,13 +81,17 @@ export function Row(props: RowProps) {
   );
 }
 
-function RowWords({ title, subtitle, value, kind = 'link', disabled, children }: RowProps) {
+function RowWords({ title, dense, subtitle, value, kind = 'link', disabled, children }: RowProps) {
   const styles = useStyles();
   return (
     <View style={styles.words}>
       <View style={styles.line}>
         <View style={styles.titles}>
-          <Text color={disabled ? 'secondary' : TITLE_COLORS[kind]} numberOfLines={3}>
+          <Text
+            variant={dense ? 'subhead' : 'body'}
+            color={disabled ? 'secondary' : TITLE_COLORS[kind]}
+            numberOfLines={3}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -17,13 +17,15 @@ export interface ChromeProps {
   title: string;
   /** One or more `HeaderButton`s. */
   actions?: ReactNode;
+  /** At the end of a large title's line. */
+  besideTitle?: ReactNode;
 }
 
 /**
  * Fills the navigation bar, and gives what the screen's content starts with.
  * A tab's first screen has a large title, which moves into the bar once it has scrolled away.
  */
-export function useScreenChrome({ title, actions }: ChromeProps) {
+export function useScreenChrome({ title, actions, besideTitle }: ChromeProps) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isTabRoot = useNavigationState((state) => state.routes[0]?.key === key);
@@ -49,14 +51,12 @@ export function useScreenChrome({ title, actions }: ChromeProps) {
   const top = (
     <>
       {isTabRoot && (
-        <Text
-          role="heading"
-          variant="largeTitle"
-          maxFontSizeMultiplier={1.5}
-          style={styles.largeTitle}
-        >
-          {title}
-        </Text>
+        <View style={styles.largeTitle}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          {besideTitle}
+        </View>
       )}
       {banner}
     </>
@@ -66,5 +66,12 @@ export function useScreenChrome({ title, actions }: ChromeProps) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
-  largeTitle: { marginBottom: -SPACE.sm, paddingHorizontal: SPACE.xs },
+  largeTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+  },
 });

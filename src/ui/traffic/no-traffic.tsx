@@ -37,7 +37,7 @@ export function NoTraffic({ scope, answer }: NoTrafficProps) {
   const period = usePeriod(scope);
   const hasMeasured = useAppState((state) => measuredDays(state).length > 0);
   if (answer.error) return <ErrorState error={answer.error} onRetry={answer.refetch} />;
-  if (answer.isPending || answer.isPlaceholderData) return <LoadingState />;
   if (scope.source === LIVE && !hasMeasured) return <NeverMeasured />;
+  if (answer.isPending || answer.isPlaceholderData) return <LoadingState />;
   return <EmptyState icon={Radar} title={`No traffic ${period}`} />;
 }

@@ -1,13 +1,14 @@
 import { type Destination, destinationLabel } from '../../history/destination';
 import type { SharedDestination } from '../../history/queries/destinations';
-import { countOf } from '../../model/quantities';
 import { appNameOf } from '../../policy/apps';
 import { Avatar } from '../kit/avatar';
 import { CategoryChip } from '../kit/chip';
+import { Inline } from '../kit/layout';
 import { Row, type RowProps } from '../kit/row';
+import { Text } from '../kit/text';
 import { useStack } from '../navigation/routes';
 import { useAppState } from '../shell/app-context';
-import { describeCounts, facts } from './words';
+import { describeCounts } from './words';
 
 export const destinationKey = ({ destination }: Destination): string => destination;
 
@@ -35,12 +36,13 @@ interface DestinationRowProps extends Pick<RowProps, 'onPress'> {
 /** A destination, with what all apps together did there. */
 export function DestinationRow({ destination, onPress }: DestinationRowProps) {
   return (
-    <Row
-      title={destinationLabel(destination)}
-      subtitle={facts(countOf(destination.appCount, 'app'), describeCounts(destination))}
-      onPress={onPress}
-    >
-      <CategoryChip category={destination.category} />
+    <Row title={destinationLabel(destination)} dense onPress={onPress}>
+      <Inline>
+        <CategoryChip category={destination.category} />
+        <Text variant="footnote" color="secondary">
+          {describeCounts(destination)}
+        </Text>
+      </Inline>
     </Row>
   );
 }
