@@ -11,3 +11,6 @@ export const LIST_NAMES: Record<ListId, string> = {
   hagezi: 'Hagezi',
   easyprivacy: 'EasyPrivacy',
 };
+
+export const isCommunityList = (id: string): id is CommunityListId =>
+  COMMUNITY_LISTS.some((known) => known === id);

@@ -4,7 +4,7 @@ import type { App } from '../app';
 import type { AppState } from '../state';
 
 /** The lists that are on, and not paused by the tier. */
-export const activeLists = ({ setup, tier }: AppState): ListId[] =>
+export const activeLists = ({ setup, tier }: Pick<AppState, 'setup' | 'tier'>): ListId[] =>
   LISTS.filter(
     (id) => setup.enabledLists.includes(id) && (hasPaidFeatures(tier) || !isPaidList(id)),
   );

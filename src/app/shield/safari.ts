@@ -20,7 +20,7 @@ const RETRY_AFTER = 10 * MINUTE;
 const MOST_VALUABLE_FIRST: ListId[] = ['top50', 'full', 'easyprivacy', 'hagezi'];
 
 /** What Safari's rules are made from, in the order in which it gets room. */
-export function safariInputsOf(state: AppState) {
+export function safariInputsOf(state: Pick<AppState, 'setup' | 'tier' | 'lists'>) {
   const { allowlist, domainBlocks } = state.setup;
   const active = activeLists(state);
   return {
