@@ -5,7 +5,8 @@ import { frontScreen, install, onboard, openTab, phoneOf } from './steps';
 
 interface Fixtures {
   phone: RemoteControl;
-  screen: Locator;
+  /** The screen in front, with its bar. */
+  front: Locator;
   onboard(): Promise<void>;
   openTab(name: TabName): Promise<void>;
 }
@@ -20,7 +21,7 @@ export const test = base.extend<Fixtures>({
     expect(errors).toEqual([]);
   },
   phone: ({ page }, provide) => provide(phoneOf(page)),
-  screen: ({ page }, provide) => provide(frontScreen(page)),
+  front: ({ page }, provide) => provide(frontScreen(page)),
   onboard: ({ page }, provide) => provide(() => onboard(page)),
   openTab: ({ page }, provide) => provide((name) => openTab(page, name)),
 });
