@@ -29,7 +29,7 @@ export interface Breakage {
 }
 
 /** A test of whether blocking `domains` would cut off all or part of another domain. */
-function overlapWith(domains: readonly string[]): (other: string) => boolean {
+export function overlapWith(domains: readonly string[]): (other: string) => boolean {
   const isBelow = coveredBy(domains);
   const above = new Set(domains.flatMap(domainsCovering));
   return (other) => isBelow(other) || above.has(other);

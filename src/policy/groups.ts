@@ -1,10 +1,13 @@
 import { coveredBy } from '../catalog/covered-by';
 import { READY_MADE_GROUPS } from '../catalog/services';
-import type { Group, Setup } from '../model/setup';
+import type { Group, Profile, Setup } from '../model/setup';
 import { enabledSchedules } from './schedules';
 
 export const groupOf = ({ groups }: Setup, id: string | null | undefined) =>
   groups.find((group) => group.id === id);
+
+export const groupsBlockedBy = ({ groups }: Setup, profile: Pick<Profile, 'blockedGroupIds'>) =>
+  groups.filter(({ id }) => profile.blockedGroupIds.includes(id));
 
 /** All that names the group. */
 export const usesOfGroup = (setup: Setup, id: string) => ({
@@ -14,7 +17,7 @@ export const usesOfGroup = (setup: Setup, id: string) => ({
   ),
 });
 
-function groupsInUse({ groups, profiles, schedules }: Setup): Group[] {
+export function groupsInUse({ groups, profiles, schedules }: Setup): Group[] {
   const ids = new Set([
     ...profiles.flatMap(({ blockedGroupIds }) => blockedGroupIds),
     ...enabledSchedules(schedules, 'silenceGroup').map(({ targetId }) => targetId),

@@ -6,6 +6,9 @@ export const networkLabelOf = ({ networks }: Pick<Setup, 'networks'>, id: string
     (network) => network.id === id,
   )?.label ?? 'Unknown network';
 
+export const networkOf = ({ networks }: Setup, id: string | null) =>
+  networks.find((network) => network.id === id);
+
 export const isHotspot = ({ type, treatAsHotspot }: Network): boolean =>
   treatAsHotspot || type === 'hotspot';
 

@@ -1,6 +1,7 @@
 import { SYSTEM_SERVICES } from '../../catalog/needed';
 import { type Usage, usageTotals } from '../../history/queries/usage';
 import { UNNAMED_NETWORKS } from '../../model/network';
+import { sum } from '../../model/quantities';
 import { browserIdsOf } from '../../policy/apps';
 import { beginTravel } from '../../policy/edits/travel';
 import { isMobile } from '../../policy/networks';
@@ -33,7 +34,7 @@ export async function proposeTravel(app: App): Promise<TravelProposal> {
   const onMobile = await usageOn(mobile.map(({ id }) => id));
   const usage = onMobile.length > 0 ? onMobile : await usageOn();
 
-  const total = usage.reduce((sum, { bytes }) => sum + bytes, 0);
+  const total = sum(usage.map(({ bytes }) => bytes));
   const browsers = browserIdsOf(setup);
   const apps = usage.slice(0, MOST_LISTED);
   const proposedAppIds = apps

@@ -11,6 +11,7 @@ import { LIVE, type Scope } from '../../history/scope';
 import { countOf } from '../../model/quantities';
 import { PauseNotices } from '../activity/pause';
 import { Donut } from '../charts/donut';
+import { ActiveProfileRow } from '../control/profiles/active-profile';
 import { SourceSwitcher } from '../import/source-switcher';
 import { HeaderButton } from '../kit/button';
 import { categoryParts } from '../kit/categories';
@@ -88,6 +89,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <Section>
         {isLive ? <BlockedToday /> : <WouldBeBlocked scope={scope} />}
         <ProtectionRow />
+        <ActiveProfileRow />
       </Section>
       {isLive && <RangePicker days={days} onChange={setDays} />}
       {summary ? (

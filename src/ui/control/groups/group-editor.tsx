@@ -1,0 +1,65 @@
+import { nameSome } from '../../../model/quantities';
+import type { Group, Setup } from '../../../model/setup';
+import { groupDraftOf, groupDraftSchema } from '../../../policy/drafts/group';
+import { removeGroup, saveGroup } from '../../../policy/edits/groups';
+import { groupOf, usesOfGroup } from '../../../policy/groups';
+import { FormField } from '../../kit/field';
+import { Section } from '../../kit/section';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppState } from '../../shell/app-context';
+import { AppsSection } from '../parts/apps-section';
+import { useDraft } from '../parts/draft';
+import { EditorScreen } from '../parts/editor-screen';
+import { AllowlistNotice } from '../parts/notices';
+import type { Removal } from '../parts/removal-row';
+import { deletedToo } from '../parts/words';
+import { describeTimes } from '../schedules/schedule-look';
+import { DomainsSection } from './domains-section';
+
+function removalOf(setup: Setup, { id, name }: Group): Removal {
+  const { profiles, schedules } = usesOfGroup(setup, id);
+  const blockers = nameSome(profiles.map((profile) => profile.name));
+  return {
+    kind: 'group',
+    name,
+    edit: removeGroup(id),
+    consequences: [
+      blockers && `${blockers} will no longer block it.`,
+      deletedToo('schedule', schedules.map(describeTimes)),
+    ],
+  };
+}
+
+export function GroupEditor({ route }: ScreenProps<'GroupEditor'>) {
+  const setup = useAppState((state) => state.setup);
+  const saved = groupOf(setup, route.params?.id);
+  const { form, values, errors, set } = useDraft(
+    () => groupDraftOf(saved),
+    ({ id }) => groupDraftSchema(setup, id),
+  );
+  return (
+    <EditorScreen
+      title={saved?.name ?? 'New Group'}
+      form={form}
+      editOf={saveGroup}
+      paidFeature="groups"
+      removal={saved && removalOf(setup, saved)}
+    >
+      <Section>
+        <FormField control={form.control} name="name" label="Name" placeholder="News" />
+      </Section>
+      <DomainsSection
+        domains={values.domains}
+        error={errors.domains?.message}
+        onChange={(domains) => set({ domains })}
+      />
+      <AppsSection
+        title="Apps"
+        footer="While the group is blocked, these apps cannot connect at all."
+        appIds={values.appIds}
+        onChange={(appIds) => set({ appIds })}
+      />
+      <AllowlistNotice groups={[values]} />
+    </EditorScreen>
+  );
+}
