@@ -30,12 +30,13 @@ export function nextTurnOf(times: Times, now: Moment): Moment | undefined {
     .find((moment) => isWithin(times, moment) !== isWithin(times, now));
 }
 
-/** A part of one day in minutes, `to` excluded. Stretches that overlap lie in different lanes. */
+/** A part of one day in minutes, `to` excluded. Stretches that overlap share `lanes` between them. */
 interface Stretch<Timed> {
   schedule: Timed;
   from: number;
   to: number;
   lane: number;
+  lanes: number;
 }
 
 export function stretchesOn<Timed extends Times>(
@@ -43,8 +44,7 @@ export function stretchesOn<Timed extends Times>(
   schedules: readonly Timed[],
 ): Stretch<Timed>[] {
   const midnight = day * MINUTES_PER_DAY;
-  const laneEnds: number[] = [];
-  return schedules
+  const parts = schedules
     .flatMap((schedule) =>
       windowsOf(schedule).map(({ from, to }) => ({
         schedule,
@@ -53,11 +53,15 @@ export function stretchesOn<Timed extends Times>(
       })),
     )
     .filter(({ from, to }) => from < to)
-    .sort((a, b) => a.from - b.from)
-    .map((stretch) => {
-      const free = laneEnds.findIndex((end) => end <= stretch.from);
-      const lane = free === -1 ? laneEnds.length : free;
-      laneEnds[lane] = stretch.to;
-      return { ...stretch, lane };
-    });
+    .sort((a, b) => a.from - b.from);
+
+  const overlapping: (typeof parts)[] = [];
+  for (const part of parts) {
+    const last = overlapping.at(-1);
+    if (last?.some(({ to }) => to > part.from)) last.push(part);
+    else overlapping.push([part]);
+  }
+  return overlapping.flatMap((together) =>
+    together.map((part, lane) => ({ ...part, lane, lanes: together.length })),
+  );
 }

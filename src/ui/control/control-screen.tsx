@@ -3,7 +3,6 @@ import { limitStatusOf } from '../../app/control/limits';
 import { scheduleStatusOf } from '../../app/control/schedules';
 import { formatCount } from '../../model/quantities';
 import { groupsInUse } from '../../policy/groups';
-import { networkLabelOf } from '../../policy/networks';
 import { hasPaidFeatures, paidProfileIds } from '../../policy/tiers';
 import { Chip } from '../kit/chip';
 import { Row } from '../kit/row';
@@ -12,7 +11,7 @@ import { Section } from '../kit/section';
 import type { ScreenProps } from '../navigation/routes';
 import { GROUP_LOOK } from './groups/group-look';
 import { LIMIT_LOOK } from './limits/limit-look';
-import { NETWORK_LOOKS } from './networks/network-look';
+import { NETWORK_LOOKS, nameStay } from './networks/network-look';
 import { useSituation } from './parts/situation';
 import { ActiveProfileHeadline, BackToAutomatic } from './profiles/active-profile';
 import { profileLook } from './profiles/profile-look';
@@ -65,7 +64,7 @@ export function ControlScreen({ navigation }: ScreenProps<'Control'>) {
       ...LIMIT_LOOK,
       ...summaryOf(setup.limits.map((limit) => limitStatusOf(situation, limit).kind)),
     },
-    { title: 'Networks', ...NETWORK_LOOKS.wifi, value: networkLabelOf(setup, findings.network.id) },
+    { title: 'Networks', ...NETWORK_LOOKS.wifi, value: nameStay(setup, findings.network) },
     {
       title: 'Schedules',
       ...SCHEDULE_LOOK,

@@ -7,6 +7,7 @@ import { networkOf } from '../../../policy/networks';
 import { profileNameOf } from '../../../policy/profiles';
 import { ProgressBar } from '../../kit/bars';
 import { Chip } from '../../kit/chip';
+import { Inline } from '../../kit/layout';
 import { Row } from '../../kit/row';
 import { Text } from '../../kit/text';
 import { useStack } from '../../navigation/routes';
@@ -39,19 +40,22 @@ export function LimitRow({ limit }: { limit: Limit }) {
   const row = {
     ...lookOf(setup, limit),
     title: limitSubjectOf(setup, limit),
-    subtitle: facts(
-      describeAllowance(limit),
-      limit.profileId && `In ${profileNameOf(setup, limit.profileId)}`,
-    ),
     onPress: () => stack.navigate('LimitEditor', { id: limit.id }),
   };
-  if (kind === 'paused') return <Row {...row} badge={<PausedChip />} />;
+  const allowance = facts(
+    describeAllowance(limit),
+    limit.profileId && `Only in ${profileNameOf(setup, limit.profileId)}`,
+  );
+  if (kind === 'paused') return <Row {...row} subtitle={allowance} badge={<PausedChip />} />;
   return (
-    <Row {...row} badge={<Chip {...STATES[kind]} />}>
+    <Row {...row} subtitle={`${formatBytes(usedBytes)} of ${allowance}`}>
       <ProgressBar label="Used" fraction={usedBytes / limit.capBytes} tone={STATES[kind].tone} />
-      <Text variant="footnote" color="secondary">
-        {facts(`${formatBytes(usedBytes)} used`, `Resets ${comingDay(resetsOn, moment.day)}`)}
-      </Text>
+      <Inline>
+        <Chip {...STATES[kind]} />
+        <Text variant="footnote" color="secondary">
+          Resets {comingDay(resetsOn, moment.day)}
+        </Text>
+      </Inline>
     </Row>
   );
 }

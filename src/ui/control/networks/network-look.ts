@@ -2,9 +2,11 @@ import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import Link from 'lucide-react-native/icons/link';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Wifi from 'lucide-react-native/icons/wifi';
+import type { NetworkStay } from '../../../filter/filter-state';
+import { isNamed } from '../../../filter/network-stay';
 import type { NetworkType } from '../../../model/network';
-import type { Network } from '../../../model/setup';
-import { isHotspot } from '../../../policy/networks';
+import type { Network, Setup } from '../../../model/setup';
+import { isHotspot, networkOf } from '../../../policy/networks';
 import { facts } from '../../traffic/words';
 
 export const NETWORK_LOOKS = {
@@ -16,14 +18,22 @@ export const NETWORK_LOOKS = {
 
 const TYPE_NAMES = {
   wifi: 'Wi-Fi',
-  cellular: 'Mobile data',
+  cellular: 'Cellular',
   hotspot: 'Hotspot',
-  ethernet: 'Wired',
+  ethernet: 'Ethernet',
 };
 
 const typeOf = (network: Network): NetworkType => (isHotspot(network) ? 'hotspot' : network.type);
 
 export const networkLook = (network: Network) => NETWORK_LOOKS[typeOf(network)];
 
+/** The label of a network without a name says its type already. */
 export const describeNetwork = (network: Network, isCurrent: boolean): string =>
-  facts(TYPE_NAMES[typeOf(network)], isCurrent && 'Current network');
+  facts(
+    (isNamed(network) || network.treatAsHotspot) && TYPE_NAMES[typeOf(network)],
+    isCurrent && 'Current network',
+  );
+
+/** "Home", or just "Wi-Fi". */
+export const nameStay = (setup: Setup, stay: NetworkStay): string =>
+  (isNamed(stay) && networkOf(setup, stay.id)?.label) || TYPE_NAMES[stay.type];

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { newWifiSchema } from '../../../policy/drafts/network';
 import { addWifiNetwork, setHotspotProfile } from '../../../policy/edits/networks';
-import { networkLabelOf } from '../../../policy/networks';
 import { HeaderButton } from '../../kit/button';
 import { Headline } from '../../kit/headline';
 import { ListScreen } from '../../kit/list-screen';
@@ -18,7 +17,7 @@ import { TRAVEL_LOOK, useActiveProfile } from '../profiles/profile-look';
 import { ProfilePickerRow } from '../profiles/profile-picker-row';
 import { useProfiles } from '../profiles/use-profiles';
 import { NameSheet } from './name-sheet';
-import { describeNetwork, NETWORK_LOOKS, networkLook } from './network-look';
+import { describeNetwork, NETWORK_LOOKS, nameStay, networkLook } from './network-look';
 import { WifiNameNotice } from './wifi-name-notice';
 
 export function NetworksScreen() {
@@ -26,14 +25,12 @@ export function NetworksScreen() {
   const edit = useEdit();
   const profiles = useProfiles();
   const active = useActiveProfile();
-  const { setup, currentId } = useAppState(({ setup, findings }) => ({
-    setup,
-    currentId: findings.network.id,
-  }));
+  const setup = useAppState((state) => state.setup);
+  const stay = useAppState(({ findings }) => findings.network);
   const [isAdding, setIsAdding] = useState(false);
   const sections = useMemo(() => {
-    const current = setup.networks.filter(({ id }) => id === currentId);
-    const others = setup.networks.filter(({ id }) => id !== currentId);
+    const current = setup.networks.filter(({ id }) => id === stay.id);
+    const others = setup.networks.filter(({ id }) => id !== stay.id);
     return [
       {
         title: 'Known networks',
@@ -41,7 +38,7 @@ export function NetworksScreen() {
         items: [...current, ...others],
       },
     ];
-  }, [setup.networks, currentId]);
+  }, [setup.networks, stay.id]);
   return (
     <>
       <ListScreen
@@ -51,10 +48,7 @@ export function NetworksScreen() {
         }
         header={
           <>
-            <Headline
-              title={`You are on ${networkLabelOf(setup, currentId)}`}
-              detail={`${active.title}.`}
-            />
+            <Headline title={`You are on ${nameStay(setup, stay)}`} detail={`${active.title}.`} />
             <WifiNameNotice />
             {setup.travel && (
               <Notice
@@ -83,7 +77,7 @@ export function NetworksScreen() {
             <Row
               {...networkLook(network)}
               title={network.label}
-              subtitle={describeNetwork(network, network.id === currentId)}
+              subtitle={describeNetwork(network, network.id === stay.id)}
               value={profile?.name}
               badge={profile?.isPaused && <PausedChip />}
               onPress={() => stack.navigate('NetworkDetail', { id: network.id })}

@@ -19,8 +19,6 @@ function DayTrack({ day, schedules }: { day: number; schedules: readonly Drawn[]
   const { tones } = useTheme();
   const now = useAppState(({ moment }) => moment.minuteOfWeek) - day * MINUTES_PER_DAY;
   const isToday = now >= 0 && now < MINUTES_PER_DAY;
-  const stretches = stretchesOn(day, schedules);
-  const height = TRACK_HEIGHT / Math.max(1, ...stretches.map(({ lane }) => lane + 1));
   return (
     <View style={styles.day}>
       <Text
@@ -36,12 +34,13 @@ function DayTrack({ day, schedules }: { day: number; schedules: readonly Drawn[]
         {MARKED_HOURS.slice(1).map((hour) => (
           <View key={hour} style={[styles.hourLine, { left: shareOfDay(hour * 60) }]} />
         ))}
-        {stretches.map(({ schedule, from, to, lane }) => (
+        {stretchesOn(day, schedules).map(({ schedule, from, to, lane, lanes }) => (
           <View
             key={`${lane} ${from}`}
             style={[
               styles.stretch,
-              { left: shareOfDay(from), width: shareOfDay(to - from), top: lane * height, height },
+              { left: shareOfDay(from), width: shareOfDay(to - from) },
+              { top: (lane * TRACK_HEIGHT) / lanes, height: TRACK_HEIGHT / lanes },
               { backgroundColor: tones[schedule.tone].solid },
             ]}
           />
