@@ -1,6 +1,6 @@
 import { SECOND } from '../../src/model/time';
 import type { SimulatedPhone } from '../phone/simulated-phone';
-import { sampleVisits } from './sample';
+import { endingAt, sampleVisits } from './sample';
 import { SAMPLE_APPS } from './sample-apps';
 
 const BEAT = 2 * SECOND;
@@ -18,7 +18,8 @@ export async function keepLiving(
     await phone.tick();
     const { permission, isOffline } = phone.state;
     if (permission !== 'on' || isOffline || !hasSampleTraffic()) continue;
-    await phone.connect(Array.from({ length: visitsDue }, () => visits.next().value).flat());
+    const connections = Array.from({ length: visitsDue }, () => visits.next().value).flat();
+    await phone.connect(endingAt(connections, phone.clock.now()));
     visitsDue = 1;
   }
 }

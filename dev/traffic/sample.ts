@@ -32,3 +32,7 @@ export function* sampleVisits(seed: number): Generator<Connection[], never> {
     if (app) yield visit(app);
   }
 }
+
+/** Times a visit's connections one after the other, the last at `end`. */
+export const endingAt = (visit: Connection[], end: number): Connection[] =>
+  visit.map((connection, at) => ({ ...connection, startedAt: end - (visit.length - 1 - at) }));
