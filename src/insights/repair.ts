@@ -1,6 +1,6 @@
 import { isOnTop50 } from '../catalog/trackers';
 import type { RecentBlock } from '../history/queries/recent-blocks';
-import { MINUTE } from '../model/time';
+import { HOUR, MINUTE } from '../model/time';
 
 /** A host that an app was kept from. */
 export interface Evidence extends RecentBlock {
@@ -27,11 +27,15 @@ const CLUES: Clue[] = [
     holds: ({ wentQuiet, learned }) => wentQuiet || learned === 'maybe',
     reason: 'The app went quiet afterwards',
   },
-  { weight: 20, holds: ({ tries }) => tries >= RETRIES, reason: 'The app keeps trying it' },
+  {
+    weight: 20,
+    holds: ({ tries }, age) => tries >= RETRIES && age < HOUR,
+    reason: 'The app keeps trying it',
+  },
   { weight: 15, holds: ({ blockReason }) => blockReason === 'domain', reason: 'Your own block' },
   { weight: 10, holds: ({ category }) => category === 'unknown', reason: 'Not a known tracker' },
   { weight: 15, holds: (_, age) => age < 10 * MINUTE },
-  { weight: 15, holds: (_, age) => age < 60 * MINUTE },
+  { weight: 15, holds: (_, age) => age < HOUR },
   // Apps are built to go on without these, since so many people block them.
   { weight: -15, holds: ({ category }) => category === 'advertising' },
   { weight: -20, holds: ({ destination }) => isOnTop50(destination) },

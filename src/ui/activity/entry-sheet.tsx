@@ -52,10 +52,9 @@ function Verdicts({ entry, isLive }: EntryProps) {
 function Facts({ entry, isLive }: EntryProps) {
   const { clock } = useApp().ports;
   const { setup, today } = useAppState(({ setup, moment }) => ({ setup, today: moment.day }));
-  const { companyId, startedAt, place, networkId, bytes, count } = entry;
+  const { startedAt, place, networkId, bytes, count } = entry;
   const day = dayNameOf(momentOf(clock, startedAt).day, today);
   const facts = {
-    Company: companyId && companyNameOf(companyId),
     Category: CATEGORY_NAMES[entry.category],
     [isLive ? 'Connections' : 'Contacts']: formatCount(count),
     [count > 1 ? 'Latest' : 'Time']: `${day}, ${timeOf(clock, startedAt)}`,
@@ -75,13 +74,15 @@ function Facts({ entry, isLive }: EntryProps) {
 
 export function EntrySheet({ onClose, ...props }: EntryProps & { onClose(): void }) {
   const { entry, isLive } = props;
-  const appName = useAppName(entry.appId);
+  const { appId, companyId, blocked } = entry;
+  const appName = useAppName(appId);
+  const verb = isLive && blocked ? 'tried to reach' : 'contacted';
   return (
     <Sheet title={isLive ? 'Connection' : 'Contact'} closeLabel="Close" onClose={onClose}>
       <Headline
         leading={<Avatar name={appName} size={48} />}
-        title={destinationLabel(entry)}
-        detail={appName}
+        title={companyId ? `${appName} ${verb} ${companyNameOf(companyId)}` : appName}
+        detail={destinationLabel(entry)}
       />
       <Verdicts {...props} />
       <Remedies question={questionAbout(entry)} onLeave={onClose} />

@@ -67,7 +67,7 @@ export function PauseRow({ appId = null }: PauseProps) {
     if (length) await attempt(() => pauseBlocking(app, appId, length));
   }
 
-  const look = { icon: Pause, tone: 'orange' } as const;
+  const look = { icon: Pause, tone: 'indigo' } as const;
   return running ? (
     <Row
       {...look}

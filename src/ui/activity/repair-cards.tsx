@@ -1,7 +1,9 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import Timer from 'lucide-react-native/icons/timer';
 import { explain } from '../../insights/explain';
 import type { Suspect } from '../../insights/repair';
 import { countOf } from '../../model/quantities';
+import { MINUTE } from '../../model/time';
 import { appNameOf } from '../../policy/apps';
 import { changeApp } from '../../policy/edits/apps';
 import { ruleId } from '../../policy/rule-id';
@@ -12,6 +14,7 @@ import { Row } from '../kit/row';
 import { Padded, Section } from '../kit/section';
 import { useEdit } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
+import { facts } from '../traffic/words';
 import { timeOf } from './times';
 import { useRuleLink } from './use-rule-link';
 import { lookOf } from './verdict-look';
@@ -46,12 +49,13 @@ interface SuspectRowProps {
 export function SuspectRow({ suspect, wasTried, onTry }: SuspectRowProps) {
   const { clock } = useApp().ports;
   const { destination, tries, lastAt, reasons, category } = suspect;
-  const time = timeOf(clock, lastAt);
-  const blocks = tries > 1 ? `Blocked ${countOf(tries, 'time')}, last at` : 'Blocked at';
+  const age = clock.now() - lastAt;
+  const when = age < MINUTE ? 'just now' : `${formatDistanceStrict(0, age)} ago`;
+  const blocks = facts(`Blocked ${when}`, tries > 1 && countOf(tries, 'time'));
   return (
     <Row
       title={destination}
-      subtitle={`${[...reasons.slice(0, 2), `${blocks} ${time}`].join('. ')}.`}
+      subtitle={[blocks, ...(onTry ? reasons.slice(0, 1) : reasons)].join('\n')}
       accessory={
         onTry && <SmallButton label="Try" spokenLabel={`Try ${destination}`} onPress={onTry} />
       }

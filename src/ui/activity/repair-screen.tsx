@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import { useState } from 'react';
+import type { FilterHealth } from '../../app/filter-health';
 import { allowBriefly, BRIEF_ALLOW_LENGTH, endBriefAllow } from '../../app/fixing/overrides';
 import { type Diagnosis, diagnose } from '../../app/fixing/repair';
 import { countOf } from '../../model/quantities';
@@ -19,7 +20,9 @@ import { useApp, useAppState } from '../shell/app-context';
 import { PauseRow } from './pause';
 import { ObstacleCard, SuspectRow, TrialCard } from './repair-cards';
 
+const TITLE = 'Fix an App';
 const MOST_SUSPECTS = 30;
+const FILTER_OFF: FilterHealth['kind'][] = ['off', 'refused', 'unsupported'];
 
 function findingOf({ obstacles, suspects }: Diagnosis, untried: number, name: string) {
   if (obstacles.length > 0) {
@@ -134,8 +137,19 @@ export function RepairScreen({ navigation, route }: ScreenProps<'Repair'>) {
   const { data, error, isPending, refetch } = useAnswer(['diagnosis', appId, situation], (_, app) =>
     diagnose(app, appId),
   );
+  const isFilterOff = useAppState(({ health }) => FILTER_OFF.includes(health.kind));
+  if (isFilterOff) {
+    return (
+      <Screen title={TITLE}>
+        <Headline
+          title="The cause lies elsewhere"
+          detail="With filtering off, no rule holds any app back."
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Fix an App">
+    <Screen title={TITLE}>
       {isPending && <LoadingState />}
       {error && <ErrorState error={error} onRetry={refetch} />}
       {data && <Steps appId={appId} diagnosis={data} />}
@@ -143,6 +157,7 @@ export function RepairScreen({ navigation, route }: ScreenProps<'Repair'>) {
         <PauseRow appId={appId} />
         <Row
           icon={ActivityIcon}
+          tone="orange"
           title="See its connections"
           onPress={() => navigation.navigate('Activity', { appId })}
         />

@@ -3,6 +3,7 @@ import { enableFilter, finishOnboarding } from '../../app/onboarding';
 import type { FilterPermission } from '../../app/ports';
 import { Button } from '../kit/button';
 import { Page } from '../kit/screen';
+import { Text } from '../kit/text';
 import { useAttempt } from '../shell/actions';
 import { useApp } from '../shell/app-context';
 import { CannotFilterPitch, GrantedPitch, RefusedPitch, WelcomePitch } from './pitches';
@@ -20,7 +21,16 @@ export function Onboarding() {
 
   if (answer === null) {
     return (
-      <Page footer={<Button label="Turn on filtering" busy={isAsking} onPress={ask} />}>
+      <Page
+        footer={
+          <>
+            <Text variant="footnote" color="secondary" centered>
+              iOS will ask to let this app filter network content.
+            </Text>
+            <Button label="Turn on filtering" busy={isAsking} onPress={ask} />
+          </>
+        }
+      >
         <WelcomePitch />
       </Page>
     );

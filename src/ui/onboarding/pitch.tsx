@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../kit/text';
 import { SPACE, type Tone, useTheme } from '../theme';
@@ -11,7 +12,11 @@ export interface Point {
 }
 
 /** A large symbol and title, then a few points: the layout of iOS's own welcome screens. */
-export function Pitch({ points, ...lead }: Point & { points: Point[] }) {
+export function Pitch({
+  points,
+  children,
+  ...lead
+}: Point & { points: Point[]; children?: ReactNode }) {
   const { tones, colors } = useTheme();
   return (
     <View style={styles.pitch}>
@@ -26,9 +31,10 @@ export function Pitch({ points, ...lead }: Point & { points: Point[] }) {
           {lead.text}
         </Text>
       </View>
+      {children}
       {points.map(({ icon: Icon, tone, title, text }) => (
         <View key={title} accessible style={styles.point}>
-          <Icon size={30} color={tones[tone].text} />
+          <Icon size={30} color={tones[tone].solid} />
           <View style={styles.words}>
             <Text variant="headline">{title}</Text>
             <Text variant="subhead" color="secondary">

@@ -8,6 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { ExportSteps } from '../import/export-steps';
 import { Pitch, type Point } from './pitch';
 
 const TRIAL: Point = {
@@ -17,27 +18,26 @@ const TRIAL: Point = {
   text: 'Then grades, the longer lists, groups, schedules and network limits pause unless you buy Pro, once. Nothing is charged by itself.',
 };
 
-const WITHOUT_FILTER: Point[] = [
-  {
-    icon: FileSearch,
-    tone: 'blue',
-    title: 'Import your App Privacy Report',
-    text: 'Turn on Settings › Privacy & Security › App Privacy Report. Later, tap Share there and choose this app to see companies and grades.',
-  },
-  {
-    icon: Compass,
-    tone: 'green',
-    title: 'Block trackers in Safari',
-    text: 'The Safari blocker works on every iPhone, and never sees the pages you visit.',
-  },
-];
+const IMPORT: Point = {
+  icon: FileSearch,
+  tone: 'blue',
+  title: 'Import your App Privacy Report',
+  text: 'iOS can record a week of every app’s contacts. Open that report here to see companies and grades.',
+};
+
+const SAFARI: Point = {
+  icon: Compass,
+  tone: 'green',
+  title: 'Block trackers in Safari',
+  text: 'The Safari blocker works on every iPhone, and never sees the pages you visit.',
+};
 
 export const WelcomePitch = () => (
   <Pitch
     icon={ShieldCheck}
     tone="blue"
     title="Privacy Blocker"
-    text="iOS will ask you to let this app filter network content."
+    text="Know what your apps do online."
     points={[
       {
         icon: Eye,
@@ -85,7 +85,7 @@ export const RefusedPitch = () => (
     tone="orange"
     title="Filtering is off"
     text="Without it, no app is measured or blocked. You can turn it on at any time."
-    points={[...WITHOUT_FILTER, TRIAL]}
+    points={[IMPORT, SAFARI, TRIAL]}
   />
 );
 
@@ -94,7 +94,9 @@ export const CannotFilterPitch = ({ withTrial = false }) => (
     icon={Smartphone}
     tone="gray"
     title="This phone cannot filter"
-    text="iOS runs content filters only on supervised phones, children’s accounts and development builds."
-    points={withTrial ? [...WITHOUT_FILTER, TRIAL] : WITHOUT_FILTER}
-  />
+    text="iOS runs content filters only on supervised phones, children’s accounts and development builds. Its App Privacy Report still shows who your apps talk to."
+    points={withTrial ? [SAFARI, TRIAL] : [SAFARI]}
+  >
+    <ExportSteps />
+  </Pitch>
 );
