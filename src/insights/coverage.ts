@@ -1,5 +1,6 @@
 import type { InstalledLists } from '../lists/installed';
 import { type Category, isTrackerCategory } from '../model/category';
+import { sum } from '../model/quantities';
 import { inSlices } from '../model/slices';
 import { LISTS, type ListId } from '../model/tracker-list';
 
@@ -34,7 +35,7 @@ export interface Coverage {
 export const percentOf = (part: number, whole: number): number | null =>
   whole === 0 ? null : Math.round((100 * part) / whole);
 
-const sumOf = (hosts: ContactedHost[]) => hosts.reduce((sum, { contacts }) => sum + contacts, 0);
+const sumOf = (hosts: ContactedHost[]) => sum(hosts.map(({ contacts }) => contacts));
 
 /** A tracker has a tracker's category or is on a list, active or not. An app's own host is none. */
 function* findTrackers(hosts: readonly ContactedHost[], installed: InstalledLists) {

@@ -1,5 +1,5 @@
 import { domainsCovering } from '../model/host';
-import { MEGABYTE } from '../model/quantities';
+import { MEGABYTE, sum } from '../model/quantities';
 import { inSlices } from '../model/slices';
 import { encodeText } from '../model/text';
 
@@ -80,7 +80,7 @@ function* writeRules<Id>(
   file: RuleFile,
 ) {
   const exceptions = yield* exceptionsFor(allowlist);
-  const reserved = exceptions.reduce((sum, rule) => sum + 1 + rule.length, 0);
+  const reserved = sum(exceptions.map((rule) => 1 + rule.length));
   const settled = new Set(allowlist);
   const cut: SafariRules<Id>['cut'] = [];
   let blockedDomains = 0;

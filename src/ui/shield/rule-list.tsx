@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, useDeferredValue, useMemo, useState } from 'react';
+import { sum } from '../../model/quantities';
 import type { Edit } from '../../policy/edits/edit';
 import { HeaderButton } from '../kit/button';
 import { DeletableRow } from '../kit/deletable-row';
@@ -35,7 +36,7 @@ export function RuleList({ title, headline, empty, sections, AddSheet }: RuleLis
   const [isAdding, setAdding] = useState(false);
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query).trim().toLowerCase();
-  const count = sections.reduce((sum, { items }) => sum + items.length, 0);
+  const count = sum(sections.map(({ items }) => items.length));
   const found = useMemo(
     () =>
       sections.map((section) => ({
