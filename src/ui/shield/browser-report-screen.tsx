@@ -61,7 +61,7 @@ function Summary({ browser, scope }: { browser: BrowserReport; scope: Scope }) {
         <NotMeasured advice={`Browse in ${name} as usual, then look again.`} />
       ) : (
         <Headline
-          title={`${name} let ${countOf(coverage.trackerContacts, 'tracker contact')} through`}
+          title={`${name} made ${countOf(coverage.trackerContacts, 'tracker contact')}`}
           detail={`Out of ${countOf(contacts, 'contact')} ${period}.${help}`}
         />
       )}

@@ -63,7 +63,7 @@ export function NeededDomainsScreen() {
       header={
         <Headline
           title="No list blocks what apps need"
-          detail="That is each app’s own domains, and the ones below."
+          detail="Each app’s own domains are spared, and so are the ones below."
         />
       }
       sections={sections}

@@ -36,7 +36,7 @@ function summaryOf(state: AppState) {
   const hasCommunityList = activeLists(state).some((id) => id in state.downloads.copies);
   return {
     title: `Blocking ${count}${hasCommunityList && counts.length > 1 ? '+' : ''} trackers`,
-    detail: 'In every app, also while this one is closed.',
+    detail: 'In all apps, even with this one closed.',
     isBlocking: true,
   };
 }

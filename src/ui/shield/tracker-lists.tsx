@@ -10,7 +10,7 @@ import { isCommunityList, LIST_NAMES, type ListId } from '../../model/tracker-li
 import { isPaidList } from '../../policy/tiers';
 import { ProgressBar } from '../kit/bars';
 import { Chip } from '../kit/chip';
-import { Notice } from '../kit/notice';
+import { FieldError } from '../kit/field';
 import { Row } from '../kit/row';
 import { Section } from '../kit/section';
 import { useToast } from '../kit/toast';
@@ -27,76 +27,74 @@ const DESCRIPTIONS: Record<ListId, string> = {
   easyprivacy: 'Trackers on websites',
 };
 
-function statusOf({ setup, lists, downloads, listProgress }: AppState, id: ListId) {
-  const isFetched = isCommunityList(id);
+interface ListStatus {
+  isEnabled: boolean;
+  count?: number;
+  updatedAt?: number;
+  progress?: number;
+  failure?: string;
+}
+
+function statusOf({ setup, lists, downloads, listProgress }: AppState, id: ListId): ListStatus {
+  const status = { isEnabled: setup.enabledLists.includes(id), count: lists[id]?.index.count };
+  if (!isCommunityList(id)) return { ...status, updatedAt: downloads.bundled?.installedAt };
   return {
-    isEnabled: setup.enabledLists.includes(id),
-    count: lists[id]?.index.count,
-    updatedAt: isFetched ? downloads.copies[id]?.fetchedAt : downloads.bundled?.installedAt,
-    progress: isFetched ? listProgress[id] : undefined,
+    ...status,
+    updatedAt: downloads.copies[id]?.fetchedAt,
+    progress: listProgress[id],
+    failure: downloads.failures[id]?.message,
   };
+}
+
+function describeFailure(name: string, { count, progress, failure }: ListStatus) {
+  if (!failure || progress !== undefined) return undefined;
+  return count
+    ? `${name} was not refreshed. ${failure} The last good copy stays in use.`
+    : `${name} was not downloaded. ${failure} The app will try again.`;
 }
 
 function ListRow({ id }: { id: ListId }) {
   const app = useApp();
   const attempt = useAttempt();
   const { isUnlocked, offerUpgrade } = usePaid('lists');
-  const { isEnabled, count, updatedAt, progress } = useAppState((state) => statusOf(state, id));
+  const status = useAppState((state) => statusOf(state, id));
+  const { isEnabled, count, updatedAt, progress } = status;
+  const name = LIST_NAMES[id];
   const isLocked = isPaidList(id) && !isUnlocked;
+  const isOn = isEnabled && !isLocked;
   const pattern = isCommunityList(id) ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy';
   const date = updatedAt ? format(wallClockDate(app.ports.clock, updatedAt), pattern) : null;
   const copy = count ? facts(countOf(count, 'domain'), date) : 'Not downloaded';
   const lock = isEnabled ? { label: 'Paused', icon: Pause } : { label: 'Pro', icon: Lock };
   return (
-    <SwitchRow
-      title={LIST_NAMES[id]}
-      subtitle={`${DESCRIPTIONS[id]}\n${copy}`}
-      value={isEnabled && !isLocked}
-      onChange={(on) => (isLocked ? offerUpgrade() : attempt(() => switchList(app, id, on)))}
-    >
-      {isLocked && <Chip {...lock} />}
-      {progress !== undefined && (
-        <ProgressBar label={`Refreshing ${LIST_NAMES[id]}`} fraction={progress} />
-      )}
-    </SwitchRow>
+    <>
+      <SwitchRow
+        title={name}
+        subtitle={`${DESCRIPTIONS[id]}\n${copy}`}
+        value={isOn}
+        onChange={(on) => (isLocked ? offerUpgrade() : attempt(() => switchList(app, id, on)))}
+      >
+        {isLocked && <Chip {...lock} />}
+        {isOn && progress !== undefined && (
+          <ProgressBar label={`Refreshing ${name}`} fraction={progress} />
+        )}
+      </SwitchRow>
+      {isOn && <FieldError message={describeFailure(name, status)} />}
+    </>
   );
-}
-
-const fetchedLists = (state: AppState) => activeLists(state).filter(isCommunityList);
-
-const failedLists = (state: AppState) =>
-  fetchedLists(state).filter((id) => state.downloads.failures[id]);
-
-const isRefreshing = ({ listProgress }: AppState) => Object.keys(listProgress).length > 0;
-
-/** Lists that failed for the same reason share a notice. */
-function Failures() {
-  const failed = useAppState((state) => (isRefreshing(state) ? [] : failedLists(state)));
-  const { failures, copies } = useAppState(({ downloads }) => downloads);
-  return [...new Set(failed.map((id) => failures[id]?.message))].map((reason) => {
-    const ids = failed.filter((id) => failures[id]?.message === reason);
-    const hasCopy = ids.some((id) => copies[id]);
-    const names = ids.map((id) => LIST_NAMES[id]).join(' and ');
-    return (
-      <Notice
-        key={reason}
-        kind="error"
-        title={`${names} could not be ${hasCopy ? 'refreshed' : 'downloaded'}`}
-        message={`${reason} ${hasCopy ? 'The last good copy stays in use.' : 'The app will try again.'}`}
-      />
-    );
-  });
 }
 
 function RefreshRow() {
   const app = useApp();
   const attempt = useAttempt();
   const toast = useToast();
-  const isBusy = useAppState(isRefreshing);
+  const isBusy = useAppState(({ listProgress }) => Object.keys(listProgress).length > 0);
   async function refresh() {
     await refreshLists(app);
-    if (fetchedLists(app.state).length === 0) toast('The built-in lists update with the app');
-    else if (failedLists(app.state).length === 0) toast('Your lists are up to date');
+    const fetched = activeLists(app.state).filter(isCommunityList);
+    const { failures } = app.state.downloads;
+    if (fetched.length === 0) toast('The built-in lists update with the app');
+    else if (!fetched.some((id) => failures[id])) toast('Your lists are up to date');
   }
   return (
     <Row
@@ -115,14 +113,11 @@ export function TrackerLists() {
   const app = useApp();
   const canFetch = app.ports.config.lists !== undefined;
   return (
-    <>
-      <Failures />
-      <Section title="Tracker lists" footer={canFetch ? ABOUT_COMMUNITY_LISTS : undefined}>
-        {offeredLists(app).map((id) => (
-          <ListRow key={id} id={id} />
-        ))}
-        {canFetch && <RefreshRow />}
-      </Section>
-    </>
+    <Section title="Tracker lists" footer={canFetch ? ABOUT_COMMUNITY_LISTS : undefined}>
+      {offeredLists(app).map((id) => (
+        <ListRow key={id} id={id} />
+      ))}
+      {canFetch && <RefreshRow />}
+    </Section>
   );
 }
