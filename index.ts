@@ -1,17 +1,21 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import * as iap from 'expo-iap';
 import { createElement } from 'react';
 import { Alert, Linking, Switch } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { netFilter } from './modules/net-filter/net-filter';
+import { startCrashReports } from './src/app/crash/crash-reports';
 import type { Ports } from './src/app/ports';
 import { runInBackground } from './src/app/upkeep';
 import { configSchema } from './src/model/config';
+import { appStore } from './src/phone/app-store';
 import { repeatInBackground } from './src/phone/background-task';
 import { bundled } from './src/phone/bundled';
 import { ChartHost } from './src/phone/chart-host';
 import { clock } from './src/phone/clock';
+import { composeMail } from './src/phone/compose-mail';
 import { openDatabase } from './src/phone/database';
 import { filesUnder } from './src/phone/files';
 import { filterControl } from './src/phone/filter';
@@ -22,26 +26,33 @@ import { onFileOpened } from './src/phone/opened-files';
 import { pickFile } from './src/phone/pick-file';
 import { region } from './src/phone/region';
 import { safari } from './src/phone/safari';
+import { sentry } from './src/phone/sentry';
 import { sha256 } from './src/phone/sha256';
 import { shareFile } from './src/phone/share-file';
 import { TimePicker } from './src/phone/time-picker';
 import { App } from './src/ui/app';
 import type { UiPorts } from './src/ui/ports';
 
+const config = configSchema.parse(Constants.expoConfig?.extra?.config);
+const settings = createMMKV({ id: 'settings' });
+const reportError = startCrashReports(sentry, { config, settings });
 const { sharedUri, historyPath } = netFilter.prepareFolders();
 
 const ports: Ports = {
-  config: configSchema.parse(Constants.expoConfig?.extra?.config),
+  config,
   clock,
   bundled,
   files: filesUnder(sharedUri),
   database: lazyDatabase(() => openDatabase(historyPath)),
-  settings: createMMKV({ id: 'settings' }),
+  settings,
   derived: createMMKV({ id: 'derived', path: historyPath }),
   filter: filterControl(netFilter, createMMKV({ id: 'filter', path: historyPath }), clock),
   network,
   notifications,
   safari,
+  entitlements: config.productId ? appStore(iap, config.productId) : null,
+  composeMail,
+  reportError,
   region,
   fetch,
   sha256,

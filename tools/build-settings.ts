@@ -29,6 +29,10 @@ const variablesSchema = z
   .refine(
     (given) => !given.LIST_ADDRESS === !given.LIST_PUBLIC_KEY,
     'Set LIST_ADDRESS and LIST_PUBLIC_KEY together',
+  )
+  .refine(
+    (given) => !given.RELAY_ADDRESS || given.FEEDBACK_MAILBOX,
+    'RELAY_ADDRESS needs FEEDBACK_MAILBOX, for the mail composer beside the form',
   );
 
 /** The phone build's settings, from environment variables. An empty one counts as not set. */

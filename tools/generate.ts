@@ -5,6 +5,7 @@ import { buildCatalogVersion } from './catalog-version';
 import { buildChartPage } from './chart-page/build';
 import { buildCountryNames, buildCountryTable } from './countries';
 import { buildEnglishWords } from './english-words';
+import { buildLicences } from './licences';
 import {
   buildFullIndex,
   buildSuffixIndex,
@@ -21,6 +22,7 @@ const BUILDERS: Record<string, () => string | Uint8Array> = {
   'full.bin': buildFullIndex,
   'suffix-rules.json': buildSuffixRules,
   'icon.png': buildAppIcon,
+  'licences.json': buildLicences,
   'suffixes.bin': buildSuffixIndex,
   'top50.bin': buildTop50Index,
 };

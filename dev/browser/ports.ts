@@ -5,8 +5,11 @@ import { openDatabase } from '../../src/phone/database';
 import { phonePorts } from '../phone/phone-ports';
 import type { SimulatedPhone } from '../phone/simulated-phone';
 import { bundled } from './bundled';
+import { browserCrashReports } from './crash-reports';
 import { pickFile, shareFile } from './documents';
 import { onFileOpened } from './opened-files';
+
+const settings = createMMKV({ id: 'settings' });
 
 /** The app's ports in a browser. Everything outlives a reload. */
 export const browserPorts = async (phone: SimulatedPhone, config: Config): Promise<Ports> => ({
@@ -17,6 +20,8 @@ export const browserPorts = async (phone: SimulatedPhone, config: Config): Promi
   shareFile,
   onFileOpened,
   database: await openDatabase(),
-  settings: createMMKV({ id: 'settings' }),
+  settings,
+  reportError: await browserCrashReports({ config, settings }),
+  ...(!config.productId && { entitlements: null }),
   derived: createMMKV({ id: 'derived' }),
 });

@@ -19,6 +19,7 @@ export const nodePorts = async (phone: SimulatedPhone): Promise<Ports> => ({
   database: await openNodeDatabase(),
   settings: memoryStore(),
   derived: memoryStore(),
+  reportError() {},
   pickFile: async () => null,
   shareFile: async () => {},
   onFileOpened: () => () => {},

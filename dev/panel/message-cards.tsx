@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import ky from 'ky';
 import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
+import type { Mail as SentMail } from '../../src/app/account/feedback';
 import { SECOND, wallClockDate } from '../../src/model/time';
 import { useDevice, usePhoneState } from '../browser/device-context';
 import { Card } from './controls';
@@ -52,11 +53,18 @@ export function NotificationsCard() {
   );
 }
 
+type Letter = Pick<SentMail, 'subject' | 'text'>;
+
+const asMessage =
+  (note: string) =>
+  ({ subject, text }: Letter): Message => ({ title: subject, body: text, note });
+
 export function MailCard({ address }: { address: string }) {
+  const { composedMails } = usePhoneState();
   const { data = [], isError } = useQuery(
     {
       queryKey: [address],
-      queryFn: () => ky(address).json<{ subject: string; text: string }[]>(),
+      queryFn: () => ky(address).json<Letter[]>(),
       refetchInterval: 2 * SECOND,
       networkMode: 'always',
     },
@@ -70,7 +78,7 @@ export function MailCard({ address }: { address: string }) {
             ? 'The local inbox does not answer. Reload the page.'
             : 'Feedback from the app arrives here.'
         }
-        messages={data.map(({ subject, text }) => ({ title: subject, body: text }))}
+        messages={[...data.map(asMessage('relay')), ...composedMails.map(asMessage('mail app'))]}
       />
     </Card>
   );

@@ -6,6 +6,7 @@ import { ConnectionCard } from './connection-card';
 import { MailCard, NotificationsCard } from './message-cards';
 import { NetworkCard } from './network-card';
 import { ShareCard } from './share-card';
+import { StoreCard } from './store-card';
 import { PermissionsCard, PhoneCard } from './system-cards';
 import { TrafficCard } from './traffic-card';
 
@@ -26,6 +27,7 @@ function Cards() {
         <div>
           <PermissionsCard />
           <ClockCard />
+          <StoreCard />
           <PhoneCard />
           {inboxAddress && <MailCard address={inboxAddress} />}
         </div>

@@ -41,6 +41,7 @@ export function memoryStore(): KeyValueStore {
     getString: (key) => values.get(key),
     set: (key, value) => values.set(key, value),
     remove: (key) => values.delete(key),
-    clearAll: () => values.clear(),
+    getAllKeys: () => [...values.keys()],
+    trim() {},
   };
 }

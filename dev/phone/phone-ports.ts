@@ -1,5 +1,7 @@
+import type { ComposeOutcome, Mail } from '../../src/app/account/feedback';
 import type { FilterControl, NetworkInfo, Notifications, SafariBlocker } from '../../src/app/ports';
 import type { SimulatedPhone } from './simulated-phone';
+import { simulatedStore } from './simulated-store';
 
 /** iOS asks only once. */
 function ask(phone: SimulatedPhone, consent: 'nameConsent' | 'notificationConsent') {
@@ -63,6 +65,12 @@ export const phonePorts = (phone: SimulatedPhone) => ({
   network: networkOf(phone),
   notifications: notificationsOf(phone),
   safari: safariOf(phone),
+  entitlements: simulatedStore(phone),
+  // As if the user sent it as it is.
+  async composeMail(mail: Mail): Promise<ComposeOutcome> {
+    phone.set({ composedMails: [...phone.state.composedMails, mail] });
+    return 'sent';
+  },
   region: () => phone.state.region,
   fetch: fetchOf(phone),
   sha256: async (bytes: Uint8Array) =>

@@ -1,3 +1,5 @@
+import type { PurchaseOutcome } from '../../src/app/account/entitlements';
+import type { Mail } from '../../src/app/account/feedback';
 import type { Consent, FilterPermission } from '../../src/app/ports';
 import type { Notice } from '../../src/filter/snapshot';
 import type { NetworkType } from '../../src/model/network';
@@ -26,6 +28,11 @@ export interface PhoneState {
   notifications: (Notice & { at: number; from: 'app' | 'filter' })[];
   scheduled: (Notice & { id: string; at: number })[];
   isSafariBlockerOn: boolean;
+  /** What the store knows of the unlock. Only restoring finds one that was bought `elsewhere`. */
+  purchase: 'none' | 'pending' | 'owned' | 'elsewhere' | 'refunded';
+  purchaseAnswer: PurchaseOutcome;
+  /** What was sent from the mail composer, oldest first. */
+  composedMails: Mail[];
 }
 
 export const initialPhoneState = (): PhoneState => ({
@@ -45,4 +52,7 @@ export const initialPhoneState = (): PhoneState => ({
   notifications: [],
   scheduled: [],
   isSafariBlockerOn: false,
+  purchase: 'none',
+  purchaseAnswer: 'unlocked',
+  composedMails: [],
 });

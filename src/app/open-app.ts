@@ -28,6 +28,7 @@ export async function openApp(ports: Ports): Promise<App> {
     dailyTotals: dailyTotalsRecord.loadOrReset(ports.derived),
     wifiName: null,
     isNetworkInDoubt: true,
+    isPurchaseInDoubt: true,
     moment: momentOf(ports.clock),
     health: permission === 'on' ? { kind: 'checking', unanswered: 0 } : { kind: permission },
     meters: [],

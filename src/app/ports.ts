@@ -6,13 +6,17 @@ import type { Config } from '../model/config';
 import type { NetworkType } from '../model/network';
 import type { PickedFile } from '../model/picked-file';
 import type { Clock } from '../model/time';
+import type { Entitlements } from './account/entitlements';
+import type { ComposeOutcome, Mail } from './account/feedback';
 
 /** The part of MMKV that the app uses. */
 export interface KeyValueStore {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
   remove(key: string): unknown;
-  clearAll(): void;
+  getAllKeys(): string[];
+  /** Shrinks the file to what it still holds. */
+  trim(): void;
 }
 
 /** What iOS says of the filter. `on` does not mean that it runs: only its heartbeat shows that. */
@@ -71,6 +75,11 @@ export interface Ports {
   network: NetworkInfo;
   notifications: Notifications;
   safari: SafariBlocker;
+  /** Null in a build without a product id. */
+  entitlements: Entitlements | null;
+  composeMail(mail: Mail): Promise<ComposeOutcome>;
+  /** Tells the developer of a fault that the app has caught. */
+  reportError(error: unknown): void;
   /** The country code of the phone's region setting. */
   region(): string | null;
   fetch: typeof fetch;

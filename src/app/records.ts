@@ -12,7 +12,10 @@ const installSchema = z.object({
   trial: trialSchema.nullable().default(null),
   /** The store's last definite answer. */
   isPro: z.boolean().default(false),
+  sendsCrashReports: z.boolean().default(true),
   wipeCount: z.int().default(0),
+  /** What a wipe that has begun has still to erase. */
+  pendingWipe: z.enum(['history', 'everything']).nullable().default(null),
   overrides: overridesSchema.prefault({}),
 });
 

@@ -26,6 +26,8 @@ export interface Given extends ShieldState {
   wifiName: Snapshot['wifiName'];
   /** The phone's network has to be read again. */
   isNetworkInDoubt: boolean;
+  /** The store has to be asked again. */
+  isPurchaseInDoubt: boolean;
   /** Follows the clock by the minute. */
   moment: Moment;
   health: FilterHealth;

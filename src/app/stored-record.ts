@@ -17,6 +17,7 @@ export class UnreadableRecordError extends Error {
 }
 
 export interface StoredRecord<Value> {
+  key: string;
   /** The defaults if nothing is stored. Throws an `UnreadableRecordError`. */
   load(store: KeyValueStore): Value;
   /** For what can be derived again, and so is not worth an error. */
@@ -52,7 +53,7 @@ export function storedRecord<Value extends { version: typeof FORMAT_VERSION }>(
     }
   }
 
-  return { load, loadOrReset, save: (store, value) => store.set(key, JSON.stringify(value)) };
+  return { key, load, loadOrReset, save: (store, value) => store.set(key, JSON.stringify(value)) };
 }
 
 /** Lets the app start afresh, at the user's request, while the unreadable text stays on the phone. */

@@ -1,4 +1,7 @@
 import { SECOND } from '../model/time';
+import { followPurchase } from './account/entitlements';
+import { followTrialNotice } from './account/trial-notice';
+import { finishWipe } from './account/wipe';
 import type { App } from './app';
 import { followPhone } from './catch-up';
 import { followDailyTotals } from './daily-totals';
@@ -16,7 +19,10 @@ const ROUND_EVERY = SECOND;
 type Chore = (app: App) => Promise<void>;
 
 const CHORES: Chore[] = [
+  finishWipe,
   followPhone,
+  followPurchase,
+  followTrialNotice,
   followHistory,
   enforceRetention,
   followSource,
@@ -42,19 +48,21 @@ export function startUpkeep(app: App): () => void {
       () => errors.delete(chore),
       (error) => errors.set(chore, error),
     );
+    if (errors.has(chore)) app.ports.reportError(errors.get(chore));
     busy.delete(chore);
     app.update({ upkeepError: errors.values().next().value ?? null });
   }
 
   const round = () => Promise.all(CHORES.map(attempt));
-  const doubtNetwork = () => app.update({ isNetworkInDoubt: true });
-  const stopListening = app.ports.network.onChange(doubtNetwork);
+  const doubt = () => app.update({ isNetworkInDoubt: true, isPurchaseInDoubt: true });
+  const { network, entitlements } = app.ports;
+  const subscriptions = [network.onChange(doubt), entitlements?.onChange(doubt)];
   const timer = setInterval(round, ROUND_EVERY);
-  doubtNetwork();
+  doubt();
   round();
   return () => {
     clearInterval(timer);
-    stopListening();
+    for (const unsubscribe of subscriptions) unsubscribe?.();
   };
 }
 

@@ -5,7 +5,7 @@ import { SECOND } from '../model/time';
 export const TIME_LIMIT = 15 * SECOND;
 
 /** Left to itself, iOS would send the versions of the app and the system, and the user's languages. */
-const ANONYMOUS_HEADERS = {
+export const ANONYMOUS_HEADERS = {
   'user-agent': 'PrivacyBlocker',
   'accept-language': '*',
   'cache-control': 'no-cache',

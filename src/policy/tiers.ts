@@ -18,7 +18,12 @@ export type Tier = { kind: 'free' } | { kind: 'trial'; endsAt: number } | { kind
 export const PAID_FEATURES = {
   lists: { name: 'Tracker lists', free: 'Top 50', pro: 'All', needsFilter: false },
   grades: { name: 'Privacy grades', free: null, pro: 'A to F', needsFilter: false },
-  profiles: { name: 'Your own profiles', free: `${FREE_PROFILES}`, pro: 'Any', needsFilter: true },
+  profiles: {
+    name: 'Your own profiles',
+    free: `${FREE_PROFILES}`,
+    pro: 'Unlimited',
+    needsFilter: true,
+  },
   groups: { name: 'Groups', free: null, pro: 'Any', needsFilter: true },
   schedules: { name: 'Schedules', free: null, pro: 'Any', needsFilter: true },
   networkLimits: { name: 'Limits per network', free: null, pro: 'Any', needsFilter: true },

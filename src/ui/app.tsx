@@ -15,6 +15,7 @@ import type { UiPorts } from './ports';
 import { createQueryClient, keepAnswersLive } from './shell/answers';
 import { AppContext, useAppState } from './shell/app-context';
 import { Banner } from './shell/banner';
+import { AppBoundary, ScreenBoundary } from './shell/crash-boundary';
 import { StartupFailure } from './shell/startup-failure';
 
 function onForegroundChange(listener: () => void) {
@@ -40,7 +41,9 @@ function Screens({ app }: { app: RunningApp }) {
 
   const isOnboarded = useAppState(({ install }) => install.trial !== null);
   return isOnboarded ? (
-    <Navigation banner={<Banner />}>{openedFile && <OpenedFile file={openedFile} />}</Navigation>
+    <Navigation banner={<Banner />} ScreenBoundary={ScreenBoundary}>
+      {openedFile && <OpenedFile file={openedFile} />}
+    </Navigation>
   ) : (
     <Onboarding />
   );
@@ -56,6 +59,9 @@ function Startup({ ports }: { ports: Ports }) {
     queryFn: () => runningApp(ports),
     staleTime: Number.POSITIVE_INFINITY,
   });
+  useEffect(() => {
+    if (error) ports.reportError(error);
+  }, [ports, error]);
   if (error) return <StartupFailure ports={ports} error={error} onRetry={refetch} />;
   if (!app) {
     return (
@@ -76,7 +82,9 @@ export function App({ ports, ui }: { ports: Ports; ui: UiPorts }) {
   return (
     <QueryClientProvider client={client}>
       <KitProvider ports={ui}>
-        <Startup ports={ports} />
+        <AppBoundary reportError={ports.reportError}>
+          <Startup ports={ports} />
+        </AppBoundary>
       </KitProvider>
     </QueryClientProvider>
   );

@@ -1,15 +1,13 @@
+import { trialLeftOf } from '../../app/account/trial-left';
 import type { AppState } from '../../app/state';
-import { HOUR, MINUTE } from '../../model/time';
-import { TRIAL_LENGTH } from '../../policy/tiers';
 import { SmallButton } from '../kit/button';
 import { useStack } from '../navigation/routes';
 import { useAppState } from '../shell/app-context';
 
-function labelOf({ tier, moment }: AppState): string {
-  if (tier.kind !== 'trial') return tier.kind === 'pro' ? 'Pro' : 'Free';
-  // The moment follows the clock by the minute, so it may lie just before the trial's start.
-  const left = Math.min(tier.endsAt - moment.at, TRIAL_LENGTH);
-  return `Trial · ${left >= HOUR ? `${Math.ceil(left / HOUR)} h` : `${Math.ceil(left / MINUTE)} min`}`;
+function labelOf(state: AppState): string {
+  const left = trialLeftOf(state);
+  if (left) return `Trial · ${left}`;
+  return state.tier.kind === 'pro' ? 'Pro' : 'Free';
 }
 
 export function TierBadge() {

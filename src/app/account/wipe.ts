@@ -1,0 +1,77 @@
+import { eraseHistory, wipe } from '../../history/retention';
+import { LIVE } from '../../history/scope';
+import { NO_OVERRIDES } from '../../policy/overrides';
+import type { App } from '../app';
+import type { KeyValueStore } from '../ports';
+import {
+  dailyTotalsRecord,
+  findingsRecord,
+  type Install,
+  installRecord,
+  setupRecord,
+} from '../records';
+import { downloadsRecord } from '../shield/shield-state';
+
+export type WipeExtent = NonNullable<Install['pendingWipe']>;
+
+/** More than the one memory page to which MMKV trims its file. */
+const FILLER_LENGTH = 64 * 1024;
+
+/** MMKV only appends, and even `clearAll` leaves its first page as it was. So it is overwritten. */
+function eraseStore(store: KeyValueStore, keptKey?: string): void {
+  for (const key of store.getAllKeys()) if (key !== keptKey) store.remove(key);
+  store.trim();
+  store.set('filler', ' '.repeat(FILLER_LENGTH));
+  store.remove('filler');
+  store.trim();
+}
+
+async function eraseSetup(app: App): Promise<void> {
+  const { settings } = app.ports;
+  eraseStore(settings, installRecord.key);
+  const { top50, full } = app.state.lists;
+  app.update({
+    setup: setupRecord.load(settings),
+    downloads: downloadsRecord.load(settings),
+    lists: { top50, full },
+    isNetworkInDoubt: true,
+  });
+  // Should the rest fail, another try must not erase what the user has set up since.
+  await app.changeInstall({ overrides: NO_OVERRIDES, pendingWipe: 'history' });
+}
+
+async function eraseActivity(app: App): Promise<void> {
+  const { derived, filter } = app.ports;
+  await app.history().then(wipe, () => eraseHistory(app.ports));
+  eraseStore(derived);
+  app.changeFindings({ ...findingsRecord.load(derived), network: app.state.findings.network });
+  app.update({ source: LIVE, dailyTotals: dailyTotalsRecord.load(derived), meters: [] });
+  app.noteHistoryChange();
+  await app.changeInstall({ pendingWipe: null });
+  await filter.wake();
+}
+
+/** Carries out the wipe that was asked for, also if the app was ended half way through it. */
+export async function finishWipe(app: App): Promise<void> {
+  if (!app.state.install.pendingWipe) return;
+  await app.historyTurn.runExclusive(async () => {
+    // A full disk may refuse the new rules, and is all the more reason to go on. Upkeep retries.
+    await app.publish().catch(() => {});
+    try {
+      if (app.state.install.pendingWipe === 'everything') await eraseSetup(app);
+    } finally {
+      if (app.state.install.pendingWipe === 'history') await eraseActivity(app);
+    }
+  });
+}
+
+/** The trial and the purchase stay. The raised count makes the filter forget what it holds. */
+export async function wipeData(app: App, extent: WipeExtent): Promise<void> {
+  try {
+    await app.historyTurn.runExclusive(() =>
+      app.changeInstall({ wipeCount: app.state.install.wipeCount + 1, pendingWipe: extent }),
+    );
+  } finally {
+    await finishWipe(app);
+  }
+}
