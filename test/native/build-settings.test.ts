@@ -30,6 +30,7 @@ test.each([
   [{ APPLE_TEAM_ID: 'team' }, 'APPLE_TEAM_ID'],
   [{ APP_GROUP: 'org.example.shared' }, 'APP_GROUP'],
   [{ RELAY_ADDRESS: 'http://relay.example.org' }, 'Use an https address'],
+  [{ RELAY_ADDRESS: 'https://relay.example.org' }, 'FEEDBACK_MAILBOX'],
   [{ LIST_ADDRESS: 'https://lists.example.org' }, 'LIST_PUBLIC_KEY'],
 ])('%o is refused', (variables, words) => {
   expect(() => readBuildSettings(variables)).toThrow(words);

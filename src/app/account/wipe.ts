@@ -2,6 +2,7 @@ import { eraseHistory, wipe } from '../../history/retention';
 import { LIVE } from '../../history/scope';
 import { NO_OVERRIDES } from '../../policy/overrides';
 import type { App } from '../app';
+import { forgetImportOutcome } from '../files/reports';
 import type { KeyValueStore } from '../ports';
 import {
   dailyTotalsRecord,
@@ -46,32 +47,33 @@ async function eraseActivity(app: App): Promise<void> {
   eraseStore(derived);
   app.changeFindings({ ...findingsRecord.load(derived), network: app.state.findings.network });
   app.update({ source: LIVE, dailyTotals: dailyTotalsRecord.load(derived), meters: [] });
+  forgetImportOutcome(app);
   app.noteHistoryChange();
   await app.changeInstall({ pendingWipe: null });
   await filter.wake();
 }
 
-/** Carries out the wipe that was asked for, also if the app was ended half way through it. */
-export async function finishWipe(app: App): Promise<void> {
-  if (!app.state.install.pendingWipe) return;
-  await app.historyTurn.runExclusive(async () => {
-    // A full disk may refuse the new rules, and is all the more reason to go on. Upkeep retries.
-    await app.publish().catch(() => {});
-    try {
-      if (app.state.install.pendingWipe === 'everything') await eraseSetup(app);
-    } finally {
-      if (app.state.install.pendingWipe === 'history') await eraseActivity(app);
-    }
-  });
+async function erasePending(app: App): Promise<void> {
+  // A full disk may refuse the new rules, and is all the more reason to go on. They follow later.
+  await app.publish().catch(() => {});
+  try {
+    if (app.state.install.pendingWipe === 'everything') await eraseSetup(app);
+  } finally {
+    if (app.state.install.pendingWipe === 'history') await eraseActivity(app);
+  }
 }
 
 /** The trial and the purchase stay. The raised count makes the filter forget what it holds. */
-export async function wipeData(app: App, extent: WipeExtent): Promise<void> {
-  try {
-    await app.historyTurn.runExclusive(() =>
-      app.changeInstall({ wipeCount: app.state.install.wipeCount + 1, pendingWipe: extent }),
-    );
-  } finally {
-    await finishWipe(app);
-  }
+export const wipeData = (app: App, extent: WipeExtent): Promise<void> =>
+  app.historyTurn.runExclusive(() => {
+    const { install: before } = app.state;
+    const install = { ...before, wipeCount: before.wipeCount + 1, pendingWipe: extent };
+    installRecord.save(app.ports.settings, install);
+    app.update({ install });
+    return erasePending(app);
+  });
+
+/** The chore that completes a wipe which failed, or during which the app was ended. */
+export async function finishWipe(app: App): Promise<void> {
+  if (app.state.install.pendingWipe) await app.historyTurn.runExclusive(() => erasePending(app));
 }

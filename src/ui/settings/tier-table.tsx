@@ -33,7 +33,7 @@ export function TierTable({ highlighted, marksFilter }: TierTableProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <Section footer="Everything else is free: the monitor and map, app and domain blocks, and limits for an app or the whole phone.">
+    <Section footer="Everything else is always free.">
       <View aria-hidden style={[styles.row, styles.head]}>
         <View style={styles.name} />
         <Cell text="Free" />

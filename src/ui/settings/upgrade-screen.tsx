@@ -32,7 +32,7 @@ function headlineOf(state: AppState, feature?: PaidFeature) {
   if (left) {
     return {
       title: `Your trial ends in ${left}`,
-      detail: 'Nothing is charged. Pay once to keep Pro.',
+      detail: 'Pay once to keep Pro, or go on with the free version.',
     };
   }
   return {

@@ -54,7 +54,7 @@ export function WipeSection() {
   }
 
   return (
-    <Section footer="Erasing keeps your purchase, and does not restart the trial.">
+    <Section footer="Your purchase and trial stay as they are.">
       {WIPES.map((wipe) => (
         <Row
           key={wipe.extent}
