@@ -1,4 +1,4 @@
-import loadSqlite, { type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import loadSqlite, { type PreparedStatement, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { Database, SqlValue } from '../../src/history/database';
 
 const ignore = () => {};
@@ -10,15 +10,28 @@ export async function openNodeDatabase(): Promise<Database> {
   const sqlite = await loading;
   sqlite.config.warn = ignore;
   let connection = new sqlite.oo1.DB();
+  const statements = new Map<string, PreparedStatement>();
   return {
     async exec(script) {
       connection.exec(script);
     },
     async query(sql, parameters) {
-      const bind = parameters.length > 0 ? parameters : undefined;
-      return connection.selectArrays(sql, bind) as SqlValue[][];
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
+      try {
+        if (parameters.length > 0) statement.bind(parameters);
+        const rows: SqlValue[][] = [];
+        while (statement.step()) rows.push(statement.get([]) as SqlValue[]);
+        statement.reset(true);
+        return rows;
+      } catch (error) {
+        statements.delete(sql);
+        statement.finalize();
+        throw error;
+      }
     },
     async recreate() {
+      statements.clear();
       connection.close();
       connection = new sqlite.oo1.DB();
     },

@@ -1,35 +1,35 @@
-import { getTableColumns, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 import type { Db } from './connection';
+import type { SqlValue } from './database';
 
-// Each statement and each parameter crosses to another thread, so many rows travel as one JSON text.
-
-export const jsonRows = (rows: readonly unknown[]): SQL => sql`json_each(${JSON.stringify(rows)})`;
+// Every value that goes to or from SQLite crosses to another thread by itself, so many rows travel
+// as one JSON text. That is several times quicker in both directions.
 
 export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
-  sql`${column} in (select value from ${jsonRows(values)})`;
+  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
-export function insertMany<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-  rows: readonly Table['$inferInsert'][],
-) {
-  const keys = Object.keys(getTableColumns(table));
-  const values = rows.map((row: Record<string, unknown>) => keys.map((key) => row[key]));
-  const columns = sql.raw(keys.map((_, at) => `value->>${at}`).join());
-  // Without `where`, SQLite would read a following `on conflict` as a join's `on`.
-  return db.insert(table).select(sql`select ${columns} from ${jsonRows(values)} where true`);
+/** A subquery with these rows under these comma-separated column names. */
+export function tableOf(columns: string, rows: readonly (SqlValue | boolean)[][]): SQL {
+  const fields = columns.split(',').map((name, at) => `row->>'$[${at}]' as ${name}`);
+  // The offset keeps SQLite from merging the two selects, which would parse a row for each field.
+  return sql`(
+    select ${sql.raw(fields.join())}
+    from (select jsonb(value) as row from json_each(${JSON.stringify(rows)}) limit -1 offset 0)
+  )`;
 }
 
-/** In an upsert, the value that the new row has for this column. */
-export const incoming = (column: SQLiteColumn): SQL =>
-  sql`excluded.${sql.identifier(toSnakeCase(column.name))}`;
+/** Values as SQLite has them: no booleans, and nothing nested. */
+export type PlainRow = Record<string, SqlValue>;
+export type Select<Row> = TypedQueryBuilder<object, Row[]>;
 
-/** An upsert's `set` that adds the new row's values to the stored ones. */
-export const adding = (...columns: SQLiteColumn[]): Record<string, SQL> =>
-  Object.fromEntries(columns.map((column) => [column.name, sql`${column} + ${incoming(column)}`]));
-
-/** An upsert's `set` that puts the new row's values in place of the stored ones. */
-export const replacing = (...columns: SQLiteColumn[]): Record<string, SQL> =>
-  Object.fromEntries(columns.map((column) => [column.name, incoming(column)]));
+/** Runs a select that may return thousands of rows. */
+export async function fetchMany<Row extends PlainRow>(db: Db, query: Select<Row>): Promise<Row[]> {
+  const names = Object.keys(query._.selectedFields);
+  const columns = sql.raw(names.map((name) => `"${name}"`).join());
+  const fields = sql.raw(names.map((name) => `'${name}', "${name}"`).join());
+  const [[json] = []] = await db.values<[string]>(
+    sql`with found(${columns}) as ${query} select json_group_array(json_object(${fields})) from found`,
+  );
+  return JSON.parse(json ?? '[]');
+}

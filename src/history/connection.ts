@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { Database } from './database';
+import { type Database, transact } from './database';
+import { explainFailure } from './prepare';
 
 export type Db = SqliteRemoteDatabase;
 type Work<Result> = (db: Db) => PromiseLike<Result>;
@@ -25,27 +25,13 @@ export function connect(database: Database): Connection {
       try {
         return await work(db);
       } catch (error) {
-        // Drizzle's message spells out the parameters, which are the user's activity.
-        throw error instanceof DrizzleQueryError ? error.cause : error;
+        throw explainFailure(error);
       }
     });
 
-  async function transact<Result>(work: Work<Result>): Promise<Result> {
-    try {
-      await database.exec('begin immediate');
-      const result = await work(db);
-      await database.exec('commit');
-      return result;
-    } catch (error) {
-      // After some errors, such as a full disk, SQLite has rolled back already and refuses this.
-      await database.exec('rollback').catch(() => {});
-      throw error;
-    }
-  }
-
   return {
     borrow,
-    transaction: (work) => borrow(() => transact(work)),
+    transaction: (work) => borrow(() => transact(database, () => work(db))),
     scrub: () =>
       borrow(() => database.exec('pragma incremental_vacuum; pragma wal_checkpoint(truncate)')),
   };

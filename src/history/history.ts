@@ -27,6 +27,8 @@ export interface History extends Omit<HistoryOptions, 'bundled' | 'classifierVer
   connection: Connection;
   /** Held through each writing job, so that a wipe or purge never lands inside an ingest. */
   jobs: Mutex;
+  /** Of the classifier that the stored routes are known to follow. */
+  classifierVersion: string | null;
   countries(): Promise<CountryOf>;
   /** The log's listing when it was last read to its end. */
   ingestedListing: string | null;
@@ -47,6 +49,7 @@ export async function openHistory({
       countryOf ??= openCountryTable(await bundled.read('countries'));
       return countryOf;
     },
+    classifierVersion: null,
     ingestedListing: null,
   };
   await history.connection.borrow((db) => prepareDatabase(options.database, db));

@@ -1,10 +1,10 @@
-import { and, eq, lte, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, eq, type SQLWrapper, sql } from 'drizzle-orm';
 import type { AppDomain } from '../model/setup';
 import { blocksWithAftermath, WATCH_TIME } from './aftermath';
-import { insertMany, replacing } from './bulk';
+import { tableOf } from './bulk';
 import type { Db } from './connection';
 import type { History } from './history';
-import { flows, judgements, routes } from './schema';
+import { judgements } from './schema';
 
 /** What the 60-second rule found for an app and a host. Only `maybe` can still change. */
 export type LearnedState = (typeof judgements.$inferSelect)['state'];
@@ -12,21 +12,18 @@ export type LearnedState = (typeof judgements.$inferSelect)['state'];
 export const isJudgementOf = (route: { appId: SQLWrapper; destination: SQLWrapper }) =>
   and(eq(judgements.appId, route.appId), eq(judgements.host, route.destination));
 
-const isDue = (now: number) => and(sql`${flows.unjudged}`, lte(flows.startedAt, now - WATCH_TIME));
+const isDue = (now: number) => sql`unjudged and started_at <= ${now - WATCH_TIME}`;
+const isUnsettled = sql`coalesce(state, 'maybe') = 'maybe'`;
 
 /** Each app with due blocks, and when the first began whose host is not settled yet. */
 const findDueApps = (db: Db, now: number) =>
-  db
-    .select({
-      appId: routes.appId,
-      since: sql<number | null>`min(${flows.startedAt})
-        filter (where coalesce(${judgements.state}, 'maybe') = 'maybe')`,
-    })
-    .from(flows)
-    .innerJoin(routes, eq(routes.id, flows.routeId))
-    .leftJoin(judgements, isJudgementOf(routes))
-    .where(isDue(now))
-    .groupBy(routes.appId);
+  db.values<[appId: string, since: number | null]>(sql`
+    select routes.app_id, min(started_at) filter (where ${isUnsettled})
+    from flows indexed by flows_to_judge
+    cross join routes on routes.id = route_id
+    left join judgements on judgements.app_id = routes.app_id and host = destination
+    where ${isDue(now)}
+    group by routes.app_id`);
 
 type Evidence = [
   appId: string,
@@ -43,8 +40,7 @@ const gatherEvidence = (db: Db, appIds: string[], since: number, now: number) =>
       min(started_at) filter (where went_quiet and kept_trying)
     from ${blocksWithAftermath(appIds, since)} as blocks
     left join judgements on judgements.app_id = blocks.app_id and host = destination
-    where unjudged and started_at <= ${now - WATCH_TIME} and kind = 'host'
-      and (went_quiet or went_elsewhere) and coalesce(state, 'maybe') = 'maybe'
+    where ${isDue(now)} and ${isUnsettled} and kind = 'host' and (went_quiet or went_elsewhere)
     group by blocks.app_id, destination`);
 
 /** The earlier finding stands, as it would have if each block had been judged at once. */
@@ -57,7 +53,7 @@ function findChanges(evidence: Evidence[], canBeNeeded: History['canBeNeeded']) 
   return evidence.flatMap(([appId, host, known, carriedOnAt, stalledAt]) => {
     const mayCount = stalledAt !== null && canBeNeeded(appId, host);
     const state = weigh(carriedOnAt, mayCount ? stalledAt : null);
-    return state === known ? [] : { appId, host, state };
+    return state === known ? [] : [[appId, host, state]];
   });
 }
 
@@ -69,27 +65,28 @@ export function judgeBlocks(history: History, now: number): Promise<boolean> {
   return history.jobs.runExclusive(async () => {
     const due = await history.connection.borrow((db) => findDueApps(db, now));
     if (due.length === 0) return false;
-    const appIds = due.filter((app) => app.since !== null).map(({ appId }) => appId);
-    const since = due.reduce((earliest, app) => Math.min(earliest, app.since ?? now), now);
+    const appIds = due.flatMap(([appId, first]) => (first === null ? [] : appId));
+    const since = due.reduce((earliest, [, first]) => Math.min(earliest, first ?? now), now);
 
     return history.connection.transaction(async (db) => {
       const evidence = appIds.length > 0 ? await gatherEvidence(db, appIds, since, now) : [];
       const changes = findChanges(evidence, history.canBeNeeded);
-      await insertMany(db, judgements, changes).onConflictDoUpdate({
-        target: [judgements.appId, judgements.host],
-        set: replacing(judgements.state),
-      });
-      await db.update(flows).set({ unjudged: false }).where(isDue(now));
+      await db.run(
+        sql`replace into judgements select * from ${tableOf('app_id, host, state', changes)}`,
+      );
+      await db.run(
+        sql`update flows indexed by flows_to_judge set unjudged = false where ${isDue(now)}`,
+      );
       return changes.length > 0;
     });
   });
 }
 
-export const learnedNeeded = (history: History): Promise<AppDomain[]> =>
-  history.connection.borrow((db) =>
-    db
-      .select({ appId: judgements.appId, domain: judgements.host })
-      .from(judgements)
-      .where(eq(judgements.state, 'needed'))
-      .orderBy(judgements.appId, judgements.host),
+export async function learnedNeeded(history: History): Promise<AppDomain[]> {
+  const rows = await history.connection.borrow((db) =>
+    db.values<[string, string]>(
+      sql`select app_id, host from judgements where state = 'needed' order by app_id, host`,
+    ),
   );
+  return rows.map(([appId, domain]) => ({ appId, domain }));
+}

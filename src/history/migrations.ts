@@ -48,7 +48,7 @@ export const MIGRATIONS = [
 
   create table flows (
     id integer primary key,
-    log_id text unique,
+    log_id text,
     route_id integer not null,
     ip text,
     network_id text,
@@ -63,6 +63,7 @@ export const MIGRATIONS = [
     counted integer not null,
     unjudged integer not null
   );
+  create unique index flows_by_log_id on flows (log_id) where log_id is not null;
   create index flows_by_time on flows (started_at, route_id);
   create index flows_to_judge on flows (started_at) where unjudged;
 
@@ -72,6 +73,7 @@ export const MIGRATIONS = [
     state text not null,
     primary key (app_id, host)
   ) without rowid;
+  create index needed_hosts on judgements (app_id, host) where state = 'needed';
 
   create table reports (
     id integer primary key autoincrement,

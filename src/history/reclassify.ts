@@ -1,6 +1,6 @@
-import { eq, gt, sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import type { Classify } from '../catalog/classify';
-import { jsonRows } from './bulk';
+import { tableOf } from './bulk';
 import type { Db } from './connection';
 import { hostOf } from './destination';
 import type { History } from './history';
@@ -23,11 +23,9 @@ async function reclassifyRoutes(db: Db, classify: Classify): Promise<void> {
       const isSame = fresh.companyId === route.companyId && fresh.category === route.category;
       return isSame ? [] : [[route.id, fresh.companyId, fresh.category]];
     });
-    await db
-      .update(routes)
-      .set({ companyId: sql`value->>1`, category: sql`value->>2` })
-      .from(jsonRows(changes))
-      .where(eq(id, sql`value->>0`));
+    await db.run(sql`
+      update routes set company_id = fresh.company_id, category = fresh.category
+      from ${tableOf('id, company_id, category', changes)} as fresh where routes.id = fresh.id`);
     lastId = page.at(-1)?.id;
   }
 }
@@ -39,6 +37,7 @@ export function reclassify(
   version: string,
 ): Promise<boolean> {
   return history.jobs.runExclusive(async () => {
+    if (version === history.classifierVersion) return false;
     const isNew = await history.connection.transaction(async (db) => {
       const [stored] = await db.select().from(classifier);
       if (stored?.version === version) return false;
@@ -48,6 +47,7 @@ export function reclassify(
       return true;
     });
     history.classify = classify;
+    history.classifierVersion = version;
     return isNew;
   });
 }

@@ -1,13 +1,11 @@
-import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, notExists, sql } from 'drizzle-orm';
 import {
   FILTER_STATE_PATH,
-  type Files,
   LEDGER_FOLDER,
   LOG_FOLDER,
-  listSegments,
-  segmentPath,
+  removeActivityBefore,
 } from '../filter/shared-files';
-import type { LocalDay } from '../model/time';
+import { DAY, type LocalDay } from '../model/time';
 import type { Db } from './connection';
 import type { History } from './history';
 import { isJudgementOf } from './learned';
@@ -17,15 +15,8 @@ import { flows, judgements, placeDays, reports, routeDays, routes, usageDays } f
 import { LIVE } from './scope';
 
 export const MAX_KEPT_FLOWS = 200_000;
-
-async function purgeFiles(files: Files, oldestDay: LocalDay): Promise<void> {
-  for (const segment of await listSegments(files)) {
-    if (segment.day < oldestDay) await files.remove(segmentPath(segment));
-  }
-  for (const { name } of await files.list(LEDGER_FOLDER)) {
-    if (Number.parseInt(name, 10) < oldestDay) await files.remove(`${LEDGER_FOLDER}/${name}`);
-  }
-}
+/** No line can still come for a flow that ended this long ago, and ids are a fifth of the file. */
+const LOG_ID_LIFETIME = 2 * DAY;
 
 async function purgeLive(db: Db, oldestDay: LocalDay): Promise<void> {
   await db.run(sql`
@@ -62,22 +53,27 @@ async function purgeReports(db: Db, oldestDay: LocalDay): Promise<void> {
   await db.delete(reports).where(isOld);
 }
 
-const trimFlows = (db: Db) =>
-  db.run(sql`
+async function trimFlows(db: Db, now: number): Promise<void> {
+  await db.run(sql`
     delete from flows where id in (
       select id from flows order by started_at desc limit -1 offset ${MAX_KEPT_FLOWS}
     )`);
+  await db
+    .update(flows)
+    .set({ logId: null })
+    .where(and(isNotNull(flows.logId), lt(flows.endedAt, now - LOG_ID_LIFETIME)));
+}
 
 /** Leaves nothing from before `oldestDay`, and only the newest 200,000 single connections. */
 export function purge(history: History, oldestDay: LocalDay): Promise<void> {
   const { connection, files } = history;
   return history.jobs.runExclusive(async () => {
-    await purgeFiles(files, oldestDay);
+    await removeActivityBefore(files, oldestDay);
     await forgetRemovedSegments(history);
     await connection.transaction(async (db) => {
       await purgeLive(db, oldestDay);
       await purgeReports(db, oldestDay);
-      await trimFlows(db);
+      await trimFlows(db, history.clock.now());
     });
     await connection.scrub();
   });

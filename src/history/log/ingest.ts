@@ -1,4 +1,4 @@
-import { not } from 'drizzle-orm';
+import { not, sql } from 'drizzle-orm';
 import { listSegments, segmentPath } from '../../filter/shared-files';
 import type { LocalDay } from '../../model/time';
 import { isAmong } from '../bulk';
@@ -33,8 +33,11 @@ interface LogFile {
 
 /** The lines past each file's stored position, in chunks. */
 async function* unreadChunks({ connection, files }: History, log: LogFile[]) {
-  const stored = await connection.borrow((db) => db.select().from(logPositions));
-  const positions = new Map(stored.map(({ path, position }) => [path, position]));
+  const positions = new Map(
+    await connection.borrow((db) =>
+      db.values<[string, number]>(sql`select path, position from log_positions`),
+    ),
+  );
   const unread = log.map((file) => {
     const position = positions.get(file.path) ?? 0;
     // A file that shrank was begun again. Their ids keep any repeated lines from counting twice.
@@ -61,10 +64,7 @@ async function storeUnread(history: History, log: LogFile[], options: IngestOpti
     const good = parsed.filter((line) => line !== null);
     const kept = good.filter(({ day }) => day >= options.oldestDay);
     result.flows += await history.connection.transaction(async (db) => {
-      await db
-        .insert(logPositions)
-        .values({ path, position })
-        .onConflictDoUpdate({ target: logPositions.path, set: { position } });
+      await db.run(sql`replace into log_positions values (${path}, ${position})`);
       return storeLines(db, kept, history.classify);
     });
     result.badLines += parsed.length - good.length;

@@ -1,5 +1,5 @@
+import type { Booking } from '../book';
 import type { Endpoint } from '../destination';
-import type { Booking } from './book';
 import type { LoggedFlow } from './line';
 
 /** The open line's host and address stand. The close line fills in what it lacked. */

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { DAY, type LocalDay, MINUTE } from '../../model/time';
-import { jsonRows } from '../bulk';
+import { book } from '../book';
+import { tableOf } from '../bulk';
 import type { Db } from '../connection';
 import { UNKNOWN_ENDPOINT } from '../destination';
 import type { History } from '../history';
-import { book } from './book';
+import { LIVE } from '../scope';
 
 const ENTRIES_PER_STEP = 1000;
 
@@ -19,9 +20,9 @@ export interface LedgerEntry {
 async function findShortfalls(db: Db, entries: readonly LedgerEntry[]): Promise<LedgerEntry[]> {
   const ledger = entries.map(({ day, appId, networkId, bytes }) => [day, appId, networkId, bytes]);
   const rows = await db.values<[LocalDay, string, string, number]>(sql`
-    select value->>0, value->>1, value->>2, (value->>3) - coalesce(bytes - local_bytes, 0) as missing
-    from ${jsonRows(ledger)}
-    left join usage_days on (day, app_id, network_id) = (value->>0, value->>1, value->>2)
+    select day, app_id, network_id, counted - coalesce(bytes - local_bytes, 0) as missing
+    from ${tableOf('day, app_id, network_id, counted', ledger)}
+    left join usage_days using (day, app_id, network_id)
     where missing > 0`);
   return rows.map(([day, appId, networkId, bytes]) => ({ day, appId, networkId, bytes }));
 }
@@ -45,7 +46,7 @@ export function reconcile(history: History, entries: readonly LedgerEntry[]): Pr
         contacts: 0,
         blocked: 0,
       }));
-      await history.connection.transaction((db) => book(db, bookings, history.classify));
+      await history.connection.transaction((db) => book(db, LIVE, bookings, history.classify));
       changed = true;
     }
     return changed;

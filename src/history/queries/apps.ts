@@ -66,26 +66,22 @@ export async function trackerHosts(
     inArray(routes.category, TRACKER_CATEGORIES),
     appId === undefined ? undefined : eq(routes.appId, appId),
   );
-  const apps = await queryTotals(history, { scope, only }, (db, totals) => {
-    const hosts = db
+  const rows = await queryTotals(history, { scope, only }, (db, totals) =>
+    db
       .select({
         appId: totals.appId,
-        host: sql`json_object(
-          'host', ${totals.destination},
-          'category', ${totals.category},
-          'pageOnly', json(iif(min(${totals.pageOnly}), 'true', 'false'))
-        )`.as('host'),
+        host: totals.destination,
+        category: sql<TrackerCategory>`${totals.category}`,
+        pageOnly: sql<number>`min(${totals.pageOnly})`,
       })
       .from(totals)
-      .groupBy(totals.appId, totals.destination)
-      .as('hosts');
-    return db
-      .select({
-        appId: hosts.appId,
-        hosts: sql`json_group_array(json(${hosts.host}))`.mapWith(JSON.parse),
-      })
-      .from(hosts)
-      .groupBy(hosts.appId);
-  });
-  return new Map(apps.map((app) => [app.appId, app.hosts]));
+      .groupBy(totals.appId, totals.destination),
+  );
+  const hostsByApp = new Map<string, TrackerHost[]>();
+  for (const row of rows) {
+    const hosts = hostsByApp.get(row.appId) ?? [];
+    hosts.push({ host: row.host, category: row.category, pageOnly: row.pageOnly === 1 });
+    hostsByApp.set(row.appId, hosts);
+  }
+  return hostsByApp;
 }

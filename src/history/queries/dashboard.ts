@@ -24,36 +24,51 @@ export interface DayTotal {
   bytes: number;
 }
 
-function summaryOf(totals: Totals) {
-  const entries = CATEGORIES.map(
-    (category) =>
-      sql`${category}, total(${totals.contacts}) filter (where ${totals.category} = ${category})`,
-  );
-  return {
-    ...sumsOf(totals),
-    appCount: countDistinct(totals.appId),
-    byCategory: sql`json_object(${sql.join(entries, sql`, `)})`.mapWith(JSON.parse),
-  };
+const perCategory = <Value>(valueFor: (category: Category) => Value) =>
+  Object.fromEntries(CATEGORIES.map((name) => [name, valueFor(name)])) as Record<Category, Value>;
+
+const selectSummary = (totals: Totals) => ({
+  ...sumsOf(totals),
+  appCount: countDistinct(totals.appId),
+  ...perCategory(
+    (name) => sql<number>`total(${totals.contacts}) filter (where ${totals.category} = ${name})`,
+  ),
+});
+
+function summaryOf(row: Counts & Record<Category | 'appCount', number>) {
+  const { contacts, blocked, bytes, appCount } = row;
+  return { contacts, blocked, bytes, appCount, byCategory: perCategory((name) => row[name]) };
+}
+
+function emptyOverview({ source }: Scope): Overview {
+  const none = source === LIVE ? 0 : null;
+  const byCategory = perCategory(() => 0);
+  return { contacts: 0, blocked: none, bytes: none, appCount: 0, companyCount: 0, byCategory };
 }
 
 export async function overview(history: History, scope: Scope): Promise<Overview> {
-  const [sums] = await queryTotals(history, { scope }, (db, totals) =>
-    db.select({ ...summaryOf(totals), companyCount: countDistinct(totals.companyId) }).from(totals),
+  const [row] = await queryTotals(history, { scope }, (db, totals) =>
+    db
+      .select({ ...selectSummary(totals), companyCount: countDistinct(totals.companyId) })
+      .from(totals),
   );
-  if (!sums) throw new Error('An aggregate gave no row');
-  const none = scope.source === LIVE ? 0 : null;
-  return sums.appCount > 0 ? sums : { ...sums, contacts: 0, blocked: none, bytes: none };
+  return row?.appCount
+    ? { ...summaryOf(row), companyCount: row.companyCount }
+    : emptyOverview(scope);
 }
 
 /** The most contacted first. */
-export const listCompanies = (history: History, scope: Scope): Promise<CompanyTotal[]> =>
-  queryTotals(history, { scope, only: isNotNull(routes.companyId) }, (db, totals) =>
+export async function listCompanies(history: History, scope: Scope): Promise<CompanyTotal[]> {
+  const only = isNotNull(routes.companyId);
+  const rows = await queryTotals(history, { scope, only }, (db, totals) =>
     db
-      .select({ companyId: sql<string>`${totals.companyId}`, ...summaryOf(totals) })
+      .select({ companyId: sql<string>`${totals.companyId}`, ...selectSummary(totals) })
       .from(totals)
       .groupBy(totals.companyId)
       .orderBy(({ contacts, companyId }) => [desc(contacts), companyId]),
   );
+  return rows.map((row) => ({ companyId: row.companyId, ...summaryOf(row) }));
+}
 
 /** One row for each day with traffic, oldest first. A report has none. */
 export const dailyTotals = (history: History, scope: Scope): Promise<DayTotal[]> =>

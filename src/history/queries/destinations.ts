@@ -38,18 +38,18 @@ const destinationOf = (totals: Totals) => ({
 });
 
 /** The most contacted first. */
-export const appDestinations = (
+export async function appDestinations(
   history: History,
   scope: Scope,
   appId: string,
-): Promise<AppDestination[]> =>
-  queryTotals(history, { scope, only: eq(routes.appId, appId) }, (db, totals) =>
+): Promise<AppDestination[]> {
+  const rows = await queryTotals(history, { scope, only: eq(routes.appId, appId) }, (db, totals) =>
     db
       .select({
         ...destinationOf(totals),
         category: totals.category,
         learned: judgements.state,
-        pageOnly: sql`min(${totals.pageOnly})`.mapWith(Boolean),
+        pageOnly: sql<number>`min(${totals.pageOnly})`,
         lastSeenAt: sql<number>`max(${totals.lastSeenAt})`,
       })
       .from(totals)
@@ -57,6 +57,8 @@ export const appDestinations = (
       .groupBy(totals.destination)
       .orderBy(({ contacts, destination }) => [desc(contacts), destination]),
   );
+  return rows.map((row) => ({ ...row, pageOnly: row.pageOnly === 1 }));
+}
 
 const sharedDestinations = (history: History, scope: Scope, only: SQL) =>
   queryTotals(history, { scope, only }, (db, totals) =>

@@ -1,12 +1,9 @@
-import { and, desc, eq, or } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import type { Category } from '../../model/category';
-import { isAmong } from '../bulk';
 import type { Destination, Place } from '../destination';
 import type { History } from '../history';
-import { routes } from '../schema';
 import type { Scope } from '../scope';
-import type { ActivityFilter } from './activity';
-import { contains } from './seen';
+import { matchesRoute, type RouteFilter } from './route-filter';
 import { type Counts, queryTotals } from './totals';
 
 /** All contacts of one app with one destination in one place. */
@@ -18,20 +15,11 @@ export interface RouteTotal extends Destination, Counts {
   lastSeenAt: number;
 }
 
-function matchesRoute({ appId, category, text = '', textAppIds = [] }: ActivityFilter) {
-  const columns = [routes.destination, routes.appId, routes.companyId];
-  return and(
-    appId === undefined ? undefined : eq(routes.appId, appId),
-    category && eq(routes.category, category),
-    or(...columns.map((column) => contains(column, text)), isAmong(routes.appId, textAppIds)),
-  );
-}
-
 /** The most recently contacted first. */
 export const routeTotals = (
   history: History,
   scope: Scope,
-  filter: Omit<ActivityFilter, 'verdict'> = {},
+  filter: RouteFilter = {},
   { skip = 0, limit = -1 } = {},
 ): Promise<RouteTotal[]> =>
   queryTotals(history, { scope, only: matchesRoute(filter) }, (db, totals) =>

@@ -1,22 +1,22 @@
-import { and, desc, eq, type SQL, sql, sum } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, desc, eq, sum } from 'drizzle-orm';
+import { fetchMany } from '../bulk';
 import type { History } from '../history';
 import { routes } from '../schema';
+import { contains } from './route-filter';
 
 const mostContactedFirst = desc(sum(routes.contacts));
-
-/** Ignores case. Unlike `like`, it takes `%` and `_` as they are. */
-export const contains = (column: SQLiteColumn, text: string): SQL =>
-  sql`instr(lower(${column}), lower(${text.trim()})) > 0`;
 
 /** For pickers: the id of every app in any source, the busiest first. */
 export async function seenApps(history: History): Promise<string[]> {
   const rows = await history.connection.borrow((db) =>
-    db
-      .select({ appId: routes.appId })
-      .from(routes)
-      .groupBy(routes.appId)
-      .orderBy(mostContactedFirst, routes.appId),
+    fetchMany(
+      db,
+      db
+        .select({ appId: routes.appId })
+        .from(routes)
+        .groupBy(routes.appId)
+        .orderBy(mostContactedFirst, routes.appId),
+    ),
   );
   return rows.map(({ appId }) => appId);
 }

@@ -1,5 +1,6 @@
 import { and, between, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { fetchMany, type PlainRow, type Select } from '../bulk';
 import type { Db } from '../connection';
 import type { History } from '../history';
 import { placeDays, routeDays, routes } from '../schema';
@@ -57,14 +58,14 @@ export type Totals = ReturnType<typeof runningTotals>;
  * Runs a query over the routes in a scope that meet `only`. The longest range is the quickest,
  * since a scope that covers all of its source needs no adding up of days.
  */
-export function queryTotals<Result>(
+export function queryTotals<Row extends PlainRow>(
   history: History,
   { scope, only }: { scope: Scope; only?: SQL },
-  query: (db: Db, totals: Totals) => PromiseLike<Result>,
-): Promise<Result> {
+  query: (db: Db, totals: Totals) => Select<Row>,
+): Promise<Row[]> {
   return history.connection.borrow(async (db) => {
     const totalsOf = (await coversSource(db, scope)) ? runningTotals : summedDays;
-    return query(db, totalsOf(db, scope, only));
+    return fetchMany(db, query(db, totalsOf(db, scope, only)));
   });
 }
 

@@ -2,15 +2,16 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { InputError } from '../../model/errors';
 import type { PickedFile } from '../../model/picked-file';
 import { formatBytes, MEGABYTE } from '../../model/quantities';
-import { momentOf } from '../../model/time';
+import { type LocalDay, momentOf } from '../../model/time';
+import { type Booking, book } from '../book';
 import type { Db } from '../connection';
-import { endpointReader, hostOf } from '../destination';
+import { endpointReader, type ReadEndpoint } from '../destination';
 import type { History } from '../history';
 import { CHUNK_BYTES, readLines } from '../json-lines';
-import { addToRoutes, type NewRoute } from '../routes';
 import { reports } from '../schema';
 import { looksLikeReport, type NetworkRecord, parseReportLine } from './record';
 import { dropReport, type Report } from './reports';
+import { withoutUtf16 } from './utf16';
 
 export const MAX_REPORT_BYTES = 200 * MEGABYTE;
 const MAX_NAMED_BAD_LINES = 1000;
@@ -81,22 +82,17 @@ function addToSummary(report: Report, record: NetworkRecord): void {
   report.lastAt = Math.max(report.lastAt, record.lastAt);
 }
 
-async function routeMaker(history: History, report: Report) {
-  const readEndpoint = endpointReader(await history.countries());
-  return ({ appId, domain, hits, lastAt, isFromPage }: NetworkRecord): NewRoute => {
-    const endpoint = readEndpoint(domain, null);
-    return {
-      ...endpoint,
-      ...history.classify(appId, hostOf(endpoint)),
-      source: report.id,
-      appId,
-      contacts: hits,
-      pageOnly: isFromPage,
-      firstDay: report.importedDay,
-      lastSeenAt: lastAt,
-    };
-  };
-}
+const bookingOf = (record: NetworkRecord, day: LocalDay, readEndpoint: ReadEndpoint): Booking => ({
+  appId: record.appId,
+  endpoint: readEndpoint(record.domain, null),
+  networkId: null,
+  day,
+  at: record.lastAt,
+  contacts: record.hits,
+  blocked: 0,
+  bytes: 0,
+  isFromPage: record.isFromPage,
+});
 
 /** Compares what was stored, so neither the file's name nor how it was saved matters. */
 async function findSameReport(db: Db, report: Report): Promise<Report | undefined> {
@@ -120,17 +116,19 @@ async function findSameReport(db: Db, report: Report): Promise<Report | undefine
 /** Imports all of the file as a source of its own, or nothing. A wrong file is an `InputError`. */
 export async function importReport(
   history: History,
-  file: PickedFile,
+  picked: PickedFile,
   onProgress?: OnProgress,
 ): Promise<ImportResult> {
+  const file = await withoutUtf16(picked);
   await refuseWrongFile(file);
+  const readEndpoint = endpointReader(await history.countries());
   return history.jobs.runExclusive(() =>
     history.connection.transaction(async (db) => {
       const report = await startReport(history, db, file.name);
-      const routeOf = await routeMaker(history, report);
       const store = (records: NetworkRecord[]) => {
         for (const record of records) addToSummary(report, record);
-        return addToRoutes(db, records.map(routeOf));
+        const bookings = records.map((each) => bookingOf(each, report.importedDay, readEndpoint));
+        return book(db, report.id, bookings, history.classify);
       };
       const badLines = await readRecords(file, store, onProgress);
       if (report.records === 0) throw new InputError(`“${file.name}” holds no network activity.`);
