@@ -28,67 +28,67 @@ async function sharedBy(page, button) {
   return readFile(await download.path(), 'utf8');
 }
 
-test('a phone that cannot filter works from a report', async ({ page, phone, screen }) => {
+test('a phone that cannot filter works from a report', async ({ page, phone, front }) => {
   await phone.set({ permissionAnswer: 'unsupported' });
   await tap(page, 'Turn on filtering');
   await expect(page.getByText('Privacy & Security › App Privacy Report')).toBeVisible();
   await tap(page, 'Continue');
-  await tap(screen, 'See what works');
-  await tap(screen, 'Import an App Privacy Report');
+  await tap(front, 'See what works');
+  await tap(front, 'Import an App Privacy Report');
 
   await choose(page, 'Choose a file', 'notes.txt', 'milk, eggs');
-  await expect(screen.getByText('“notes.txt” is not an App Privacy Report.')).toBeVisible();
+  await expect(front.getByText('“notes.txt” is not an App Privacy Report.')).toBeVisible();
   await choose(page, 'Choose a file', 'week.ndjson', `${REPORT}{"type":"networkAct`);
-  await expect(screen.getByText('12 contacts in 2 records')).toBeVisible();
-  await expect(screen.getByText('1 damaged line left out')).toBeVisible();
+  await expect(front.getByText('12 contacts in 2 records')).toBeVisible();
+  await expect(front.getByText('1 damaged line left out')).toBeVisible();
   await expectAccessible(page);
   const resaved = `\ufeff${REPORT.replaceAll('\n', '\r\n\r\n')}`;
   await choose(page, 'Choose a file', 'copy.ndjson', resaved);
-  await expect(screen.getByText('Already imported')).toBeVisible();
+  await expect(front.getByText('Already imported')).toBeVisible();
 
-  await tap(screen, 'See who your apps talk to');
-  await expect(screen.getByText('Google heard from 1 of your apps in this report')).toBeVisible();
-  await tap(screen, /^Activity/);
-  await expect(screen.getByRole('button', { name: AD })).toContainText('Would be blocked');
+  await tap(front, 'See who your apps talk to');
+  await expect(front.getByText('Google heard from 1 of your apps in this report')).toBeVisible();
+  await tap(front, /^Activity/);
+  await expect(front.getByRole('button', { name: AD })).toContainText('Would be blocked');
 });
 
 test('a shared report is marked, kept over a restart, and deleted', async ({
   page,
-  screen,
+  front,
   onboard,
   openTab,
 }) => {
   await openFromShareSheet(page, 'week.ndjson', REPORT);
   await onboard();
-  await expect(screen.getByText('Report imported')).toBeVisible();
+  await expect(front.getByText('Report imported')).toBeVisible();
 
   await page.reload();
   await openTab('Apps');
-  await tap(screen, 'Source: Report, not live');
+  await tap(front, 'Source: Report, not live');
   await page.getByRole('radio', { name: 'Live traffic' }).click();
   await openTab('Dashboard');
-  await expect(screen.getByText('No traffic measured yet')).toBeVisible();
+  await expect(front.getByText('No traffic measured yet')).toBeVisible();
 
-  await tap(screen, 'Source: Live traffic');
+  await tap(front, 'Source: Live traffic');
   await tap(page, 'Import or delete reports');
-  await screen.getByRole('radio', { name: '14 Feb – 20 Feb 2027' }).click();
-  await tap(screen, 'Delete 14 Feb');
+  await front.getByRole('radio', { name: '14 Feb – 20 Feb 2027' }).click();
+  await tap(front, 'Delete 14 Feb');
   await tap(page, 'Delete report');
   await openTab('Dashboard');
-  await expect(screen.getByRole('button', { name: 'Source' })).toBeHidden();
-  await expect(screen.getByText('No traffic measured yet')).toBeVisible();
+  await expect(front.getByRole('button', { name: 'Source' })).toBeHidden();
+  await expect(front.getByText('No traffic measured yet')).toBeVisible();
 });
 
 test('a backup is previewed, restored exactly, and undone', async ({
   page,
   phone,
-  screen,
+  front,
   onboard,
 }) => {
   await onboard();
   await phone.setUp({ allowlist: [AD] });
-  await tap(screen, 'Settings');
-  await tap(screen, /^Back ?up/);
+  await tap(front, 'Settings');
+  await tap(front, /^Back ?up/);
   const backup = await sharedBy(page, 'Save a backup');
   await phone.setUp({ allowlist: [] });
 
@@ -103,16 +103,16 @@ test('a backup is previewed, restored exactly, and undone', async ({
   expect(await sharedBy(page, 'Save a backup')).toBe(backup);
   expect(await phone.reaches(AD)).toBe(true);
 
-  await tap(screen, 'Undo the last restore');
+  await tap(front, 'Undo the last restore');
   await tap(page, 'Replace my setup');
   expect(await phone.reaches(AD)).toBe(false);
 });
 
-test('Reports exports CSV', async ({ page, phone, screen, onboard }) => {
+test('Reports exports CSV', async ({ page, phone, front, onboard }) => {
   await onboard();
   await phone.setUp({ apps: [{ id: 'com.example.chat', name: '=Chat' }] });
   await phone.reaches('api.example.com', { bytesIn: 1500 });
-  await tap(screen, /^Reports/);
+  await tap(front, /^Reports/);
   const csv = await sharedBy(page, 'Export daily data by app');
   expect(csv).toBe(`\ufeffDate,App,Bytes\r\n2027-03-01,"'=Chat",1500`);
 });

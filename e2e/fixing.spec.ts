@@ -19,101 +19,101 @@ test.beforeEach(async ({ onboard, phone }) => {
   });
 });
 
-test('Activity folds retries, filters, explains and allows', async ({ page, phone, screen }) => {
-  await tap(screen, /^Activity/);
-  await expect(screen.getByText('No connections yet')).toBeVisible();
+test('Activity folds retries, filters, explains and allows', async ({ page, phone, front }) => {
+  await tap(front, /^Activity/);
+  await expect(front.getByText('No connections yet')).toBeVisible();
   const ad = { appId: CHAT, domain: AD };
   await phone.connect([ad, ad, ad, { appId: GAME, domain: VIDEO }]);
-  await expect(screen.getByRole('button', { name: AD })).toContainText(/3 times.*Blocked · Top 50/);
+  await expect(front.getByRole('button', { name: AD })).toContainText(/3 times.*Blocked · Top 50/);
   await expectAccessible(page);
 
-  await screen.getByPlaceholder('Search').fill('puzz');
-  await expect(screen.getByText(AD)).toBeHidden();
-  await screen.getByRole('radio', { name: 'Blocked' }).click();
-  await tap(screen, 'Clear search and filters');
+  await front.getByPlaceholder('Search').fill('puzz');
+  await expect(front.getByText(AD)).toBeHidden();
+  await front.getByRole('radio', { name: 'Blocked' }).click();
+  await tap(front, 'Clear search and filters');
 
-  await tap(screen, AD);
+  await tap(front, AD);
   await expect(page.getByText('It is on the tracker list “Top 50”.')).toBeVisible();
   await tap(page, 'Allow for Chatter');
   await expect(page.getByText(`Allowed ${AD} for Chatter`)).toBeVisible();
   expect(await phone.connect([ad, { ...ad, appId: GAME }])).toEqual([true, false]);
 });
 
-test('Activity holds still while it is scrolled', async ({ page, phone, screen }) => {
+test('Activity holds still while it is scrolled', async ({ page, phone, front }) => {
   const hosts = Array.from({ length: 30 }, (_, at) => `host${at}.example.net`);
   await phone.connect(hosts.map((domain) => ({ appId: CHAT, domain })));
-  await tap(screen, /^Activity/);
-  await screen.getByText('host29.example.net').hover();
+  await tap(front, /^Activity/);
+  await front.getByText('host29.example.net').hover();
   await page.mouse.wheel(0, 400);
-  await expect(screen.getByText('Check a domain')).not.toBeInViewport();
+  await expect(front.getByPlaceholder('Search')).not.toBeInViewport();
 
   await phone.reaches(VIDEO);
-  await expect(screen.getByText('0 of 31 blocked today')).toBeAttached();
-  await expect(screen.getByText(VIDEO)).not.toBeAttached();
+  await expect(front.getByText('0 of 31 blocked today')).toBeAttached();
+  await expect(front.getByText(VIDEO)).not.toBeAttached();
   await page.mouse.wheel(0, -400);
-  await expect(screen.getByText(VIDEO)).toBeInViewport();
+  await expect(front.getByText(VIDEO)).toBeInViewport();
 });
 
-test('Check a domain answers for another network', async ({ page, phone, screen }) => {
+test('Check a domain answers for another network', async ({ page, phone, front }) => {
   await phone.setUp({ domainBlocks: [{ id: 'b', domain: 'video.example', scope: 'mobileOnly' }] });
-  await tap(screen, /^Activity/);
-  await tap(screen, 'Check a domain');
-  const field = screen.getByRole('textbox', { name: 'Domain' });
+  await tap(front, /^Activity/);
+  await tap(front, 'Check a domain');
+  const field = front.getByRole('textbox', { name: 'Domain' });
   await field.fill('https://cdn.video.example/a');
-  await tap(screen, 'Check');
-  await expect(screen.getByText('Enter a domain only')).toBeVisible();
+  await tap(front, /^Check$/);
+  await expect(front.getByText('Enter a domain only')).toBeVisible();
 
   await field.fill(' CDN.Video.example ');
-  await tap(screen, 'Check');
-  await expect(screen.getByText('Would be allowed')).toBeVisible();
-  await tap(screen, 'Network');
+  await field.press('Enter');
+  await expect(front.getByText('Would be allowed')).toBeVisible();
+  await tap(front, 'Network');
   await page.getByRole('radio', { name: 'Cellular' }).click();
-  await expect(screen.getByText('You blocked video.example on mobile networks.')).toBeVisible();
-  await tap(screen, 'Remove your block on video.example');
-  await expect(screen.getByText('Would be allowed')).toBeVisible();
+  await expect(front.getByText('You blocked video.example on mobile networks.')).toBeVisible();
+  await tap(front, 'Remove your block on video.example');
+  await expect(front.getByText('Would be allowed')).toBeVisible();
 });
 
-test('a broken app is fixed by trying its blocks in turn', async ({ phone, screen, openTab }) => {
+test('a broken app is fixed by trying its blocks in turn', async ({ phone, front, openTab }) => {
   await phone.setUp({ domainBlocks: [{ id: 'b', domain: VIDEO, scope: 'everywhere' }] });
   const both = [VIDEO, AD].map((domain) => ({ appId: CHAT, domain }));
   await phone.connect(both);
   await openTab('Apps');
-  await tap(screen, 'Chatter');
+  await tap(front, 'Chatter');
 
-  await tap(screen, 'This app isn’t working');
-  await tap(screen, 'Allow for 15 minutes');
+  await tap(front, 'This app isn’t working');
+  await tap(front, 'Allow for 15 minutes');
   expect(await phone.connect(both)).toEqual([true, false]);
-  await tap(screen, 'Still broken: try the next');
-  await expect(screen.getByText('Did not help')).toBeVisible();
-  await tap(screen, 'It works now');
-  await expect(screen.getByText('This app isn’t working')).toBeVisible();
+  await tap(front, 'Still broken: try the next');
+  await expect(front.getByText('Did not help')).toBeVisible();
+  await tap(front, 'It works now');
+  await expect(front.getByText('This app isn’t working')).toBeVisible();
   await phone.advance(16 * MINUTE);
   expect(await phone.connect(both)).toEqual([false, true]);
 });
 
-test('repair points to an Internet block', async ({ phone, screen, openTab }) => {
+test('repair points to an Internet block', async ({ phone, front, openTab }) => {
   await phone.setUp({ apps: [{ id: CHAT, name: 'Chatter', internetBlocked: true }] });
   await phone.reaches(VIDEO);
   await openTab('Apps');
-  await tap(screen, 'Chatter');
-  await tap(screen, 'This app isn’t working');
-  await expect(screen.getByText('You turned Internet off for Chatter.')).toBeVisible();
-  await tap(screen, 'Turn Internet on');
-  await expect(screen.getByText('Nothing here holds Chatter back')).toBeVisible();
+  await tap(front, 'Chatter');
+  await tap(front, 'This app isn’t working');
+  await expect(front.getByText('You turned Internet off for Chatter.')).toBeVisible();
+  await tap(front, 'Turn Internet on');
+  await expect(front.getByText('Nothing here holds Chatter back')).toBeVisible();
   expect(await phone.reaches(VIDEO)).toBe(true);
 });
 
 test('a pause shows its end, and ends with the app closed', async ({
   page,
   phone,
-  screen,
+  front,
   openTab,
 }) => {
   await openTab('Shield');
-  await tap(screen, 'Pause tracker blocking');
+  await tap(front, 'Pause tracker blocking');
   await tap(page, '1 hour');
   await openTab('Dashboard');
-  await expect(screen.getByText(/Paused for all apps until 13:0\d/)).toBeVisible();
+  await expect(front.getByText(/Paused for all apps until 13:0\d/)).toBeVisible();
   await phone.closeApp();
   expect(await phone.reaches(AD)).toBe(true);
   await phone.advance(60 * MINUTE);
@@ -123,17 +123,17 @@ test('a pause shows its end, and ends with the app closed', async ({
 test('one app is paused, and resumed from the Dashboard', async ({
   page,
   phone,
-  screen,
+  front,
   openTab,
 }) => {
   const both = [CHAT, GAME].map((appId) => ({ appId, domain: AD }));
   await phone.connect(both);
   await openTab('Apps');
-  await tap(screen, 'Chatter');
-  await tap(screen, 'Pause tracker blocking');
+  await tap(front, 'Chatter');
+  await tap(front, 'Pause tracker blocking');
   await tap(page, '15 minutes');
   expect(await phone.connect(both)).toEqual([true, false]);
   await openTab('Dashboard');
-  await tap(screen, 'Resume now');
+  await tap(front, 'Resume now');
   expect(await phone.connect(both)).toEqual([false, false]);
 });

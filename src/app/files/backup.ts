@@ -21,8 +21,14 @@ export const shareBackup = (app: App): Promise<void> =>
 
 /** Replaces the whole setup, and keeps the old one to go back to. */
 export async function restoreSetup(app: App, setup: Setup): Promise<void> {
-  replacedRecord.save(app.ports.derived, { version: 1, setup: app.state.setup });
-  await app.edit(() => setup);
+  const before = app.state.setup;
+  try {
+    await app.edit(() => setup);
+  } finally {
+    // An edit stands once it is stored, even if the filter could not be told yet.
+    if (app.state.setup !== before)
+      replacedRecord.save(app.ports.derived, { version: 1, setup: before });
+  }
 }
 
 /** The setup as it was before the last restore. */

@@ -1,13 +1,13 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import type { ActivitySearch } from '../../app/fixing/activity';
 import { CATEGORIES } from '../../model/category';
+import { useAppOptions } from '../control/parts/app-options';
 import { CATEGORY_NAMES } from '../kit/categories';
 import { Column, Inline } from '../kit/layout';
 import { type Option, PickerSheet } from '../kit/picker';
 import { SearchField } from '../kit/search-field';
 import { Segmented } from '../kit/segmented';
 import { MenuPill } from './menu-pill';
-import { useAppOptions } from './use-app-options';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_NAMES[value] }));
 
@@ -51,10 +51,18 @@ interface ActivityFiltersProps {
   isLive: boolean;
   search: ActivitySearch;
   onChange(search: ActivitySearch): void;
+  /** Beside the last filter. */
+  children: ReactNode;
 }
 
-export function ActivityFilters({ isLive, search, onChange }: ActivityFiltersProps) {
+export function ActivityFilters({ isLive, search, onChange, children }: ActivityFiltersProps) {
   const change = (part: ActivitySearch) => onChange({ ...search, ...part });
+  const apps = useAppOptions(useMemo(() => (search.appId ? [search.appId] : []), [search.appId]));
+  // Only apps that were never seen have a `detail`.
+  const seenApps = useMemo(
+    () => apps.filter(({ value, detail }) => !detail || value === search.appId),
+    [apps, search.appId],
+  );
   return (
     <Column>
       <SearchField
@@ -72,11 +80,11 @@ export function ActivityFilters({ isLive, search, onChange }: ActivityFiltersPro
         value={search.verdict ?? 'all'}
         onChange={(verdict) => change({ verdict: verdict === 'all' ? undefined : verdict })}
       />
-      <Inline>
+      <Inline gap="xs">
         <FilterPill
           subject="App"
           allLabel="All apps"
-          options={useAppOptions()}
+          options={seenApps}
           value={search.appId}
           onChange={(appId) => change({ appId })}
         />
@@ -87,6 +95,7 @@ export function ActivityFilters({ isLive, search, onChange }: ActivityFiltersPro
           value={search.category}
           onChange={(category) => change({ category })}
         />
+        {children}
       </Inline>
     </Column>
   );

@@ -1,18 +1,17 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
-import SearchCheck from 'lucide-react-native/icons/search-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type { ActivitySearch, Entry } from '../../app/fixing/activity';
 import { overview } from '../../history/queries/dashboard';
+import type { Counts } from '../../history/queries/totals';
 import { LIVE } from '../../history/scope';
 import { countOf, formatCount } from '../../model/quantities';
 import { Button, HeaderButton } from '../kit/button';
+import { ChoiceChip } from '../kit/chip';
 import { GroupedList } from '../kit/grouped-list';
 import { Headline } from '../kit/headline';
-import { Row } from '../kit/row';
 import { useScreenChrome } from '../kit/screen-chrome';
-import { Section } from '../kit/section';
 import { EmptyState, ErrorState, LoadingState } from '../kit/states';
 import type { ScreenProps } from '../navigation/routes';
 import { useAnswer } from '../shell/answers';
@@ -23,24 +22,23 @@ import { EntryRow } from './entry-row';
 import { EntrySheet } from './entry-sheet';
 import { useActivity } from './use-activity';
 
+function answerOf({ contacts, blocked }: Counts): string {
+  if (blocked === null) return countOf(contacts, 'contact');
+  return `${formatCount(blocked)} of ${formatCount(contacts)} blocked today`;
+}
+
 function Summary({ isHeld }: { isHeld: boolean }) {
   const scope = useScope(1);
-  const { data } = useAnswer(['activitySummary', scope], (history) => overview(history, scope));
-  const { contacts = 0, blocked = 0 } = data ?? {};
-  if (scope.source !== LIVE) {
-    return (
-      <Headline
-        title={`${countOf(contacts, 'contact')} in this report`}
-        detail="Each domain stands at the app’s last contact."
-      />
-    );
-  }
+  const { data, isPlaceholderData } = useAnswer(['overview', scope], (history) =>
+    overview(history, scope),
+  );
+  const pace = isHeld
+    ? 'The list is held. Filtering goes on.'
+    : 'Live. It holds still once you scroll.';
   return (
     <Headline
-      title={`${formatCount(blocked ?? 0)} of ${formatCount(contacts)} blocked today`}
-      detail={
-        isHeld ? 'The list is held. Filtering goes on.' : 'Live. It holds still once you scroll.'
-      }
+      title={data && !isPlaceholderData ? answerOf(data) : 'Counting…'}
+      detail={scope.source === LIVE ? pace : 'Each domain is listed at its last contact.'}
     />
   );
 }
@@ -73,8 +71,11 @@ export function ActivityScreen({ navigation, route }: ScreenProps<'Activity'>) {
   );
   const { top, scrollProps, paddingTop } = useScreenChrome({
     title: 'Activity',
-    actions: isLive && (
-      <HeaderButton label={isHeld ? 'Go live' : 'Hold'} onPress={() => setHeld(!isHeld)} />
+    actions: (
+      <HeaderButton
+        label="Check a domain"
+        onPress={() => navigation.navigate('CheckDomain', { appId: search.appId })}
+      />
     ),
   });
 
@@ -99,14 +100,16 @@ export function ActivityScreen({ navigation, route }: ScreenProps<'Activity'>) {
           <>
             {top}
             <Summary isHeld={isHeld} />
-            <Section>
-              <Row
-                icon={SearchCheck}
-                title="Check a domain"
-                onPress={() => navigation.navigate('CheckDomain', { appId: search.appId })}
-              />
-            </Section>
-            <ActivityFilters isLive={isLive} search={search} onChange={setSearch} />
+            <ActivityFilters isLive={isLive} search={search} onChange={setSearch}>
+              {isLive && (
+                <ChoiceChip
+                  label="Hold"
+                  spokenLabel="Hold the list still"
+                  checked={isHeld}
+                  onPress={() => setHeld(!isHeld)}
+                />
+              )}
+            </ActivityFilters>
           </>
         }
         empty={query.isSuccess && <Nothing search={search} onClear={() => setSearch({})} />}

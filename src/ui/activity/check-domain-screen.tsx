@@ -7,6 +7,7 @@ import { ANY_APP, type Question, verdictNow } from '../../app/fixing/verdicts';
 import { lookUp } from '../../catalog/companies';
 import { explain } from '../../insights/explain';
 import { domainSchema } from '../../model/host';
+import { useAppOptions } from '../control/parts/app-options';
 import { Avatar, IconTile } from '../kit/avatar';
 import { Button } from '../kit/button';
 import { CategoryChip } from '../kit/chip';
@@ -19,7 +20,6 @@ import { Padded, Section } from '../kit/section';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppState } from '../shell/app-context';
 import { Remedies } from './remedies';
-import { useAppOptions } from './use-app-options';
 import { lookOf } from './verdict-look';
 
 const resolver = zodResolver(z.object({ domain: domainSchema }));

@@ -3,6 +3,7 @@ import { destinationLabel } from '../../history/destination';
 import { explain } from '../../insights/explain';
 import { countOf } from '../../model/quantities';
 import { appNameOf } from '../../policy/apps';
+import { ruleId } from '../../policy/rule-id';
 import { Avatar } from '../kit/avatar';
 import { CategoryChip, Chip } from '../kit/chip';
 import { Inline } from '../kit/layout';
@@ -24,6 +25,8 @@ export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
   const { appId, startedAt, count, category, blocked, rule } = entry;
   const appName = appNameOf(setup, appId);
   const { icon, was, wouldBe } = lookOf(entry);
+  // The category says "First-party" already.
+  const namesRule = rule !== null && rule !== ruleId('firstParty');
   return (
     <Row
       leading={<Avatar name={appName} />}
@@ -35,7 +38,7 @@ export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
         <Chip
           icon={icon}
           tone={blocked ? 'red' : 'gray'}
-          label={facts(isLive ? was : wouldBe, rule && explain(setup, appId, entry).label)}
+          label={facts(isLive ? was : wouldBe, namesRule && explain(setup, appId, entry).label)}
         />
         {category !== 'unknown' && <CategoryChip category={category} />}
       </Inline>

@@ -32,14 +32,14 @@ export function MenuPill({ subject, label, icon: Icon, tinted, onPress }: MenuPi
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -SPACE.xs },
+  target: { alignSelf: 'flex-start', maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
-    paddingVertical: 6,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
   label: { flexShrink: 1 },

@@ -1,10 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  infiniteQueryOptions,
-  keepPreviousData,
-  useInfiniteQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { type ActivitySearch, activityPage, type Entry } from '../../app/fixing/activity';
 import type { ActivityCursor } from '../../history/queries/activity';
@@ -30,13 +25,15 @@ export function useActivity(search: ActivitySearch, isHeld: boolean) {
   const client = useQueryClient();
   const isFocused = useIsFocused();
   const options = infiniteQueryOptions({
-    queryKey: [LIVE_KEY, 'activity', scope, search],
+    queryKey: [LIVE_KEY, 'activity', scope, search] as const,
     queryFn: ({ pageParam }) => activityPage(app, scope, search, pageParam),
     initialPageParam: null as ActivityCursor | null,
     getNextPageParam: ({ next }) => next,
     staleTime: Number.POSITIVE_INFINITY,
     gcTime: 0,
-    placeholderData: keepPreviousData,
+    // Rows stay through a change of search, but must never pass for another source's.
+    placeholderData: (pages, before) =>
+      before?.queryKey[2].source === scope.source ? pages : undefined,
     enabled: ({ state }) => isFocused && !(isHeld && state.data),
   });
   const query = useInfiniteQuery(options);

@@ -38,10 +38,10 @@ function Imported(result: ImportResult) {
   const { clock } = useApp().ports;
   const stack = useStack();
   const openTab = useOpenTab();
-  const { data } = useAnswer(['importedTotals', report.id], (history) =>
+  const { data, isPlaceholderData } = useAnswer(['importedTotals', report.id], (history) =>
     overview(history, wholeScope(report.id)),
   );
-  const parts = categoryParts(data?.byCategory ?? {});
+  const parts = categoryParts(data && !isPlaceholderData ? data.byCategory : {});
   function showDashboard() {
     stack.goBack();
     openTab('Dashboard');
@@ -56,7 +56,7 @@ function Imported(result: ImportResult) {
         />
         <Text variant="subhead">
           {countOf(report.contacts, 'contact')} in {countOf(report.records, 'record')}
-          {isDuplicate ? '. Nothing was added.' : ', all counted:'}
+          {isDuplicate ? '. Nothing was added.' : ', all counted.'}
         </Text>
         <SplitBar parts={parts} />
         <Inline gap="xs">

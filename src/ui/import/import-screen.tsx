@@ -5,7 +5,7 @@ import { forgetImportOutcome, openReport, removeReport } from '../../app/files/r
 import { showSource } from '../../app/files/source';
 import { LIVE } from '../../history/scope';
 import { countOf } from '../../model/quantities';
-import { retentionDaysOf } from '../../policy/tiers';
+import { FREE_RETENTION_DAYS, retentionDaysOf } from '../../policy/tiers';
 import { CsvSection } from '../backup/csv-section';
 import { Button } from '../kit/button';
 import { useConfirm } from '../kit/confirm';
@@ -25,13 +25,16 @@ function KeptReports() {
   const app = useApp();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const { source, days } = useAppState(({ source, setup, tier }) => ({
+  const { source, days, isTrial } = useAppState(({ source, setup, tier }) => ({
     source,
+    isTrial: tier.kind === 'trial',
     days: retentionDaysOf(setup, tier),
   }));
   const { data: reports = [], error, refetch } = useReports();
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (reports.length === 0) return null;
+  const shorter =
+    isTrial && days > FREE_RETENTION_DAYS ? `, or ${FREE_RETENTION_DAYS} without Pro` : '';
 
   async function remove(id: number, period: string) {
     const isSure = await confirm({
@@ -44,7 +47,7 @@ function KeptReports() {
   return (
     <Section
       title="Reports on this iPhone"
-      footer={`Each is kept for ${countOf(days, 'day')} from its import.`}
+      footer={`Each is kept for ${countOf(days, 'day')} from its import${shorter}.`}
     >
       {reports.map(({ id, period, detail }) => (
         <DeletableRow

@@ -24,6 +24,7 @@ const SCREENS_WITH_TRAFFIC: ReadonlySet<string> = new Set<keyof Routes>([
   'Map',
   'News',
   'Place',
+  'ProtectionReport',
 ]);
 
 function SourceSheet({ onClose }: { onClose(): void }) {

@@ -19,7 +19,7 @@ export const useReports = () =>
       return {
         id: report.id,
         period: datesOf(report, history.clock),
-        detail: `${countOf(report.contacts, 'contact')} · imported ${imported}`,
+        detail: `${countOf(report.contacts, 'contact')}\nImported on ${imported}`,
       };
     }),
   );

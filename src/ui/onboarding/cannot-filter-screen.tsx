@@ -1,9 +1,12 @@
+import Compass from 'lucide-react-native/icons/compass';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import { enableFilter } from '../../app/onboarding';
+import { ExportSteps } from '../import/export-steps';
 import { Row } from '../kit/row';
 import { Screen } from '../kit/screen';
 import { Section } from '../kit/section';
 import { useToast } from '../kit/toast';
-import { type ScreenProps, useOpenTab } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/routes';
 import { useAttempt } from '../shell/actions';
 import { useApp } from '../shell/app-context';
 import { CannotFilterPitch } from './pitches';
@@ -12,7 +15,6 @@ export function CannotFilterScreen({ navigation }: ScreenProps<'CannotFilter'>) 
   const app = useApp();
   const attempt = useAttempt();
   const toast = useToast();
-  const openTab = useOpenTab();
   async function tryAgain() {
     if ((await enableFilter(app)) === 'unsupported') toast('This phone still cannot filter');
     else navigation.goBack();
@@ -22,10 +24,20 @@ export function CannotFilterScreen({ navigation }: ScreenProps<'CannotFilter'>) 
       <CannotFilterPitch />
       <Section>
         <Row
+          icon={FileSearch}
           title="Import an App Privacy Report"
           onPress={() => navigation.navigate('ImportReport')}
         />
-        <Row title="Set up the Safari blocker" onPress={() => openTab('Shield')} />
+        <Row
+          icon={Compass}
+          tone="green"
+          title="Block trackers in Safari"
+          subtitle="It works on every iPhone"
+          onPress={() => navigation.navigate('SafariBlocker')}
+        />
+      </Section>
+      <ExportSteps />
+      <Section>
         <Row title="Try filtering again" kind="action" onPress={() => attempt(tryAgain)} />
       </Section>
     </Screen>

@@ -50,7 +50,7 @@ export function Onboarding() {
       }
     >
       {answer === 'on' && <GrantedPitch />}
-      {answer === 'unsupported' && <CannotFilterPitch withTrial />}
+      {answer === 'unsupported' && <CannotFilterPitch inFull />}
       {canRetry && <RefusedPitch />}
     </Page>
   );

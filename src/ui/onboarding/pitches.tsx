@@ -89,14 +89,14 @@ export const RefusedPitch = () => (
   />
 );
 
-export const CannotFilterPitch = ({ withTrial = false }) => (
+export const CannotFilterPitch = ({ inFull = false }) => (
   <Pitch
     icon={Smartphone}
     tone="gray"
     title="This phone cannot filter"
     text="iOS runs content filters only on supervised phones, children’s accounts and development builds. Its App Privacy Report still shows who your apps talk to."
-    points={withTrial ? [SAFARI, TRIAL] : [SAFARI]}
+    points={inFull ? [SAFARI, TRIAL] : []}
   >
-    <ExportSteps />
+    {inFull && <ExportSteps />}
   </Pitch>
 );

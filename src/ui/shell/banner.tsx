@@ -5,12 +5,12 @@ import { messageOf } from '../../model/errors';
 import { ReportLine } from '../import/source-switcher';
 import { Notice } from '../kit/notice';
 import { useStack } from '../navigation/routes';
+import { CannotFilterLine } from '../onboarding/cannot-filter-line';
 import { useAttempt } from './actions';
 import { useApp, useAppState } from './app-context';
 
 function FilterNotice() {
   const app = useApp();
-  const stack = useStack();
   const attempt = useAttempt();
   const health = useAppState((state) => state.health);
   const retry = () => attempt(() => enableFilter(app));
@@ -20,13 +20,7 @@ function FilterNotice() {
     case 'checking':
       return null;
     case 'unsupported':
-      return (
-        <Notice
-          {...off}
-          message="This phone cannot filter."
-          action={{ label: 'See what works', onPress: () => stack.navigate('CannotFilter') }}
-        />
-      );
+      return <CannotFilterLine />;
     case 'failed':
       return (
         <Notice

@@ -8,6 +8,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { activeLists } from '../../app/shield/lists';
 import type { AppState } from '../../app/state';
 import { formatCount } from '../../model/quantities';
+import { PauseNotices, PauseRow } from '../activity/pause';
 import { IconTile } from '../kit/avatar';
 import { Headline } from '../kit/headline';
 import { Row } from '../kit/row';
@@ -60,7 +61,11 @@ export function ShieldScreen() {
   return (
     <Screen title="Shield">
       <Summary />
+      <PauseNotices />
       <TrackerLists />
+      <Section>
+        <PauseRow />
+      </Section>
       <Section title="Domains">
         <Row
           icon={Ban}
