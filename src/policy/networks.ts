@@ -9,6 +9,9 @@ export const networkLabelOf = ({ networks }: Pick<Setup, 'networks'>, id: string
 export const networkOf = ({ networks }: Setup, id: string | null) =>
   networks.find((network) => network.id === id);
 
+export const isWifi = ({ type }: Pick<Network, 'type'>): boolean =>
+  type === 'wifi' || type === 'hotspot';
+
 export const isHotspot = ({ type, treatAsHotspot }: Network): boolean =>
   treatAsHotspot || type === 'hotspot';
 

@@ -10,7 +10,7 @@ import type { App } from '../app';
 import { returnToAutomatic } from './profiles';
 import { recentUsageScope } from './usage';
 
-const MOST_LISTED = 8;
+const MOST_LISTED = 6;
 const HEAVY_SHARE = 0.1;
 
 export interface TravelProposal {

@@ -102,6 +102,7 @@ export function AddDomainsSheet({ file, present, onAdd, onClose }: AddDomainsShe
         keyOf={({ key }) => key}
         renderItem={(entry) => (
           <Row
+            dense
             title={entry.text.slice(0, LONGEST_SHOWN)}
             subtitle={
               entry.kind === 'invalid'

@@ -26,7 +26,7 @@ interface DomainsProps {
 
 function DomainRow({ domain, domains, onChange }: DomainsProps & { domain: string }) {
   const remove = () => onChange(domains.filter((other) => other !== domain));
-  return <DeletableRow title={domain} onDelete={remove} />;
+  return <DeletableRow dense title={domain} onDelete={remove} />;
 }
 
 function AllDomainsSheet({ onClose, ...list }: DomainsProps & { onClose(): void }) {

@@ -3,6 +3,7 @@ import { UNNAMED_NETWORKS } from '../../../model/network';
 import type { Limit } from '../../../model/setup';
 import { limitDraftOf, limitDraftSchema } from '../../../policy/drafts/limit';
 import { removeLimit, saveLimit } from '../../../policy/edits/limits';
+import { isWifi } from '../../../policy/networks';
 import { isPaidLimit } from '../../../policy/tiers';
 import { TRAVEL_LIMIT_ID } from '../../../policy/travel';
 import { IconTile } from '../../kit/avatar';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../shell/app-context';
 import { usePaid } from '../../shell/paid';
 import { networkLook } from '../networks/network-look';
+import { WifiNameNotice } from '../networks/wifi-name-notice';
 import { useAppOptions } from '../parts/app-options';
 import { useDraft } from '../parts/draft';
 import { EditorScreen } from '../parts/editor-screen';
@@ -70,6 +72,7 @@ function SubjectSection({
           <FieldError message={error} />
         </Section>
       )}
+      {networks.some((network) => network.id === targetId && isWifi(network)) && <WifiNameNotice />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { countOf, formatBytes, sum } from '../../../model/quantities';
 import type { Network } from '../../../model/setup';
 import { networkLabelSchema } from '../../../policy/drafts/network';
 import { changeNetwork, forgetNetwork } from '../../../policy/edits/networks';
-import { limitsOnNetwork, networkOf } from '../../../policy/networks';
+import { isWifi, limitsOnNetwork, networkOf } from '../../../policy/networks';
 import { IconTile } from '../../kit/avatar';
 import { SplitBar } from '../../kit/bars';
 import { HeaderButton } from '../../kit/button';
@@ -31,6 +31,7 @@ import { BackToAutomatic } from '../profiles/active-profile';
 import { ProfilePickerRow } from '../profiles/profile-picker-row';
 import { NameSheet } from './name-sheet';
 import { describeNetwork, networkLook } from './network-look';
+import { WifiNameNotice } from './wifi-name-notice';
 
 const HOTSPOT_MEANING =
   'On a hotspot, “Mobile only” blocks and the profile for all hotspots apply.';
@@ -109,6 +110,7 @@ export function NetworkDetailScreen({ route, navigation }: ScreenProps<'NetworkD
               title={usage.data ? `${total} in ${days}` : network.label}
               detail={describeNetwork(network, isCurrent)}
             />
+            {isWifi(network) && <WifiNameNotice />}
             <NetworkRules network={network} />
             {isCurrent && <BackToAutomatic />}
           </>

@@ -6,7 +6,7 @@ import type { NetworkStay } from '../../../filter/filter-state';
 import { isNamed } from '../../../filter/network-stay';
 import type { NetworkType } from '../../../model/network';
 import type { Network, Setup } from '../../../model/setup';
-import { isHotspot, networkOf } from '../../../policy/networks';
+import { isHotspot, isWifi, networkOf } from '../../../policy/networks';
 import { facts } from '../../traffic/words';
 
 export const NETWORK_LOOKS = {
@@ -31,7 +31,8 @@ export const networkLook = (network: Network) => NETWORK_LOOKS[typeOf(network)];
 export const describeNetwork = (network: Network, isCurrent: boolean): string =>
   facts(
     (isNamed(network) || network.treatAsHotspot) && TYPE_NAMES[typeOf(network)],
-    isCurrent && 'Current network',
+    isWifi(network) && !isNamed(network) && 'Any that iOS does not name',
+    isCurrent && 'Current',
   );
 
 /** "Home", or just "Wi-Fi". */

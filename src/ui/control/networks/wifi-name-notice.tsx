@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect } from 'react';
 import { isNamed } from '../../../filter/network-stay';
-import { limitsOnNetwork } from '../../../policy/networks';
+import { isWifi, limitsOnNetwork } from '../../../policy/networks';
 import { Notice } from '../../kit/notice';
 import { useApp, useAppState } from '../../shell/app-context';
 import { useConsent } from '../parts/consent';
@@ -20,7 +20,7 @@ export function WifiNameNotice() {
   });
   const { isNameMissing, wasNamedByApp, doNamesMatter } = useAppState(
     ({ findings: { network: stay }, wifiName, setup }) => ({
-      isNameMissing: (stay.type === 'wifi' || stay.type === 'hotspot') && !isNamed(stay),
+      isNameMissing: isWifi(stay) && !isNamed(stay),
       wasNamedByApp: wifiName?.joinedAt === stay.joinedAt,
       doNamesMatter: setup.networks
         .filter(isNamed)
@@ -54,7 +54,7 @@ export function WifiNameNotice() {
     return (
       <Notice
         icon={MapPin}
-        title="iOS has not given this network’s name"
+        title="iOS has not named the Wi-Fi that you are on"
         message="Check that Precise Location is on for this app."
         action={action}
       />
@@ -64,7 +64,7 @@ export function WifiNameNotice() {
   return (
     <Notice
       title="Open this app after joining a Wi-Fi"
-      message="iOS gave this network’s name only once the app was open. Until then a network counts as “name unknown”, and its own profile and limits wait."
+      message="iOS named the current one only once the app was open. Until then a network counts as “name unknown”, and its own profile and limits wait."
     />
   );
 }

@@ -18,7 +18,7 @@ import { NETWORK_LOOKS } from '../networks/network-look';
 import { appLook } from '../parts/app-options';
 import { ChooseAppsRow } from '../parts/apps-section';
 import { toggled } from '../parts/draft';
-import { AllowlistNotice, NotificationsNotice } from '../parts/notices';
+import { AllowlistNotice, NotificationsNotice, PausedChip } from '../parts/notices';
 import { nameApps } from '../parts/words';
 import { TRAVEL_LOOK } from '../profiles/profile-look';
 
@@ -103,6 +103,7 @@ export function CapStep({ values, errors, set }: StepProps) {
 export function ReviewStep({ values, set }: StepProps) {
   const setup = useAppState((state) => state.setup);
   const { silencedAppIds, cap, includesWifi } = travelDraftSchema.parse(values);
+  const { isUnlocked } = usePaid('networkLimits');
   const setAside = nameSome(profilesSetAsideByTravel(setup).map(({ name }) => name));
   return (
     <>
@@ -119,6 +120,7 @@ export function ReviewStep({ values, set }: StepProps) {
         <Row
           {...LIMIT_LOOK}
           title="Cellular cap"
+          badge={cap && !isUnlocked && <PausedChip />}
           subtitle={cap ? describeAllowance(cap) : 'None'}
         />
       </Section>
