@@ -31,7 +31,9 @@ function MissedRow({ host, category, contacts }: ContactedHost) {
     countOf(contacts, 'contact'),
   );
   if (decision?.action === 'block') {
-    return <Row title={host} subtitle={subtitle} badge={<Chip label="Blocked" tone="red" />} />;
+    return (
+      <Row dense title={host} subtitle={subtitle} badge={<Chip label="Blocked" tone="red" />} />
+    );
   }
   async function block() {
     if (!(await mayBlock([host]))) return;
@@ -41,6 +43,7 @@ function MissedRow({ host, category, contacts }: ContactedHost) {
   }
   return (
     <Row
+      dense
       title={host}
       subtitle={subtitle}
       accessory={<SmallButton label="Block" spokenLabel={`Block ${host}`} onPress={block} />}

@@ -66,7 +66,7 @@ export function RuleList({ title, headline, empty, sections, AddSheet }: RuleLis
         sections={found}
         keyOf={(rule) => rule.title}
         renderItem={({ removal, ...row }) => (
-          <DeletableRow {...row} onDelete={() => edit(removal, `Removed ${row.title}`)} />
+          <DeletableRow dense {...row} onDelete={() => edit(removal, `Removed ${row.title}`)} />
         )}
         empty={
           count > 0 ? (
