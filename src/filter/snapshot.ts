@@ -3,6 +3,8 @@ import type { NetworkType } from '../model/network';
 import type { LocalDay } from '../model/time';
 
 export const SNAPSHOT_VERSION = 1;
+/** The filter refuses more, because reading it could take an extension past its 50 MiB. */
+export const MAX_SNAPSHOT_BYTES = 3_000_000;
 
 /** Every condition that is given must hold. A list holds when one of its items does. */
 export interface Conditions {

@@ -1,5 +1,5 @@
 /** The kinds of rule that decide a flow or the active profile, each with what its key holds. */
-const RULE_KINDS = [
+export const RULE_KINDS = [
   'allowlist', // the domain
   'appBlock',
   'profileDeny', // the profile's id
