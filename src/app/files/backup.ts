@@ -21,13 +21,15 @@ export const shareBackup = (app: App): Promise<void> =>
 
 /** Replaces the whole setup, and keeps the old one to go back to. */
 export async function restoreSetup(app: App, setup: Setup): Promise<void> {
-  const before = app.state.setup;
+  const { derived } = app.ports;
+  const earlier = replacedRecord.loadOrReset(derived);
+  replacedRecord.save(derived, { version: 1, setup: app.state.setup });
   try {
     await app.edit(() => setup);
-  } finally {
-    // An edit stands once it is stored, even if the filter could not be told yet.
-    if (app.state.setup !== before)
-      replacedRecord.save(app.ports.derived, { version: 1, setup: before });
+  } catch (error) {
+    // A restore that was refused must not cost the way back from the one before.
+    if (app.state.setup !== setup) replacedRecord.save(derived, earlier);
+    throw error;
   }
 }
 

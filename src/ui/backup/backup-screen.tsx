@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -10,22 +11,22 @@ import { Row } from '../kit/row';
 import { Screen } from '../kit/screen';
 import { Section } from '../kit/section';
 import { useAttempt } from '../shell/actions';
-import { useApp } from '../shell/app-context';
+import { useApp, useAppState } from '../shell/app-context';
 import { RestoreSheet } from './restore-sheet';
 
 export function BackupScreen() {
   const app = useApp();
   const attempt = useAttempt();
   const [previewed, setPreviewed] = useState<Setup | null>(null);
-  const [replaced, setReplaced] = useState(() => replacedSetup(app));
+  const revision = useAppState(({ rules }) => rules.snapshot.revision);
+  const { data: replaced } = useQuery({
+    queryKey: ['replacedSetup', revision],
+    queryFn: () => replacedSetup(app) ?? null,
+  });
 
   async function choose() {
     const file = await app.ports.pickFile();
     if (file) setPreviewed(await readBackup(file));
-  }
-  function closePreview() {
-    setPreviewed(null);
-    setReplaced(replacedSetup(app));
   }
   return (
     <Screen title="Backup">
@@ -52,7 +53,7 @@ export function BackupScreen() {
           />
         )}
       </Section>
-      {previewed && <RestoreSheet setup={previewed} onClose={closePreview} />}
+      {previewed && <RestoreSheet setup={previewed} onClose={() => setPreviewed(null)} />}
     </Screen>
   );
 }
