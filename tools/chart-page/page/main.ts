@@ -38,11 +38,11 @@ function optionOf(drawing: Drawing) {
   return drawing.kind === 'bars' ? barsOption(drawing) : donutOption(drawing);
 }
 
-// A page on a hidden screen has no size, and a map cannot be laid out in none.
-const hasRoom = () => window.innerWidth > 0 && window.innerHeight > 0;
-
 function draw(): void {
-  if (!latest || chart.getWidth() === 0) return;
+  const { clientWidth: width, clientHeight: height } = document.body;
+  // A page on a hidden screen has no size, and a map cannot be laid out in none.
+  if (!latest || width === 0 || height === 0) return;
+  if (width !== chart.getWidth() || height !== chart.getHeight()) chart.resize();
   chart.setOption(
     { ...optionOf(latest.drawing), animation: latest.animated, animationDuration: 500 },
     // Series that keep their id glide to their new values, and the rest go.
@@ -70,10 +70,7 @@ window.addEventListener('message', ({ data }) => {
   draw();
 });
 
-window.addEventListener('resize', () => {
-  if (!hasRoom()) return;
-  chart.resize();
-  draw();
-});
+// A page may start before it has a size, and then gets its first one without a resize event.
+new ResizeObserver(draw).observe(document.body);
 
 post({ type: 'ready' });
