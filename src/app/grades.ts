@@ -29,8 +29,14 @@ export const standingDecision = (state: AppState, appId: string, host: string): 
 const trackersToGrade = ({ setup }: AppState, appId: string, all: Map<string, TrackerHost[]>) =>
   gradedTrackers(all.get(appId) ?? [], browserIdsOf(setup).includes(appId));
 
+/** On a phone that cannot filter, no rule ever blocks anything, so none earns an app points. */
+export const canFilter = ({ health }: AppState): boolean => health.kind !== 'unsupported';
+
 const standingGrading = (state: AppState, appId: string, trackers: TrackerHost[]) =>
-  gradingOf(trackers, (host) => standingDecision(state, appId, host)?.action === 'block');
+  gradingOf(
+    trackers,
+    (host) => canFilter(state) && standingDecision(state, appId, host)?.action === 'block',
+  );
 
 /** Under the same rules and within one scope, a grade moves only when its app meets a new tracker. */
 const knownGrades = new WeakMap<Rules, Map<string, Grade>>();
@@ -39,8 +45,8 @@ async function graderFor(app: App, scope: Scope, totals: AppTotal[]) {
   const { state } = app;
   const known = knownGrades.get(state.standing) ?? new Map<string, Grade>();
   knownGrades.set(state.standing, known);
-  const scopeKey = JSON.stringify(scope);
-  const keyOf = ({ appId, trackerCount }: AppTotal) => `${scopeKey} ${trackerCount} ${appId}`;
+  const situation = JSON.stringify([scope, canFilter(state)]);
+  const keyOf = ({ appId, trackerCount }: AppTotal) => `${situation} ${trackerCount} ${appId}`;
   const isAllKnown = totals.every((total) => known.has(keyOf(total)));
   const all = isAllKnown ? new Map() : await trackerHosts(await app.history(), scope);
 

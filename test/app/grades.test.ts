@@ -61,3 +61,10 @@ test('a report is graded apart from live traffic, by what would be blocked', asy
   expect(await countWouldBeBlocked(app, scopeOf(app.state))).toBe(7);
   expect(await countWouldBeBlocked(app, scopeOf(app.state), 'meta')).toBe(0);
 });
+
+test('on a phone that cannot filter, no rule lifts a grade', async () => {
+  const { app } = await startTestApp({ phone: { permissionAnswer: 'unsupported' } });
+  const records = ['criteo.com', 'fpjs.io', 'tapad.com'].map((domain) => [CHAT, domain, 1]);
+  await openReport(app, fileOf('report.ndjson', reportText(records)));
+  expect(await graded(app)).toMatchObject([{ grade: 'C' }]);
+});

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type HostStanding, standingOf } from '../../app/monitor/app-detail';
+import { protectionOf } from '../../app/monitor/protection';
 import { destinationLabel } from '../../history/destination';
 import type { AppDestination } from '../../history/queries/destinations';
 import { markNotNeeded } from '../../policy/edits/apps';
@@ -19,8 +20,10 @@ import { useDomainSwitch } from './use-domain-switch';
 
 function VerdictChip({ standing, isReport }: { standing: HostStanding; isReport: boolean }) {
   const { isBlocked, isBlockedNow, decidedBy } = standing;
+  const isFilterOff = useAppState((state) => protectionOf(state) === 'off');
   if (decidedBy === 'allowlist') return <Chip label="On your allowlist" />;
-  if (isReport) return isBlocked && <Chip label="Would be blocked" tone="red" icon={Ban} />;
+  if (isReport || isFilterOff)
+    return isBlocked && <Chip label="Would be blocked" tone="red" icon={Ban} />;
   if (isBlocked !== isBlockedNow) {
     return <Chip label={isBlockedNow ? 'Blocked for now' : 'Allowed for now'} tone="yellow" />;
   }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { GradeReport } from '../../app/grades';
+import { canFilter, type GradeReport } from '../../app/grades';
 import { FULL_SCORE, type Grading, PENALTIES } from '../../insights/grade';
 import { TRACKER_CATEGORIES } from '../../model/category';
 import { GradeBadge } from '../kit/avatar';
@@ -8,6 +8,7 @@ import { CATEGORY_NAMES } from '../kit/categories';
 import { Row } from '../kit/row';
 import { Section } from '../kit/section';
 import { Text } from '../kit/text';
+import { useAppState } from '../shell/app-context';
 import { PaidNotice, usePaid } from '../shell/paid';
 import { CATEGORY_TONES, SPACE } from '../theme';
 
@@ -41,6 +42,7 @@ function Arithmetic({ now, withNothingBlocked }: GradeReport) {
 
 export function GradeCard({ grades }: { grades: GradeReport | null }) {
   const { isUnlocked } = usePaid('grades');
+  const canBlock = useAppState(canFilter);
   if (!grades || !isUnlocked) {
     return (
       <PaidNotice
@@ -59,11 +61,13 @@ export function GradeCard({ grades }: { grades: GradeReport | null }) {
         leading={<GradeBadge grade={now.grade} size={56} />}
       />
       <Arithmetic {...grades} />
-      <Row
-        title="With nothing blocked"
-        value={`${withNothingBlocked.score} of ${FULL_SCORE}`}
-        badge={<GradeBadge grade={withNothingBlocked.grade} />}
-      />
+      {canBlock && (
+        <Row
+          title="With nothing blocked"
+          value={`${withNothingBlocked.score} of ${FULL_SCORE}`}
+          badge={<GradeBadge grade={withNothingBlocked.grade} />}
+        />
+      )}
     </Section>
   );
 }

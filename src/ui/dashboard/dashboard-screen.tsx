@@ -106,7 +106,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <Section>
         <Row
           title="Activity"
-          subtitle="Each connection, as it happens"
+          subtitle="What is blocked, and why"
           icon={Activity}
           tone="orange"
           onPress={() => navigation.navigate('Activity')}

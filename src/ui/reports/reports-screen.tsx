@@ -23,10 +23,12 @@ const WHAT_TOTALS_LACK =
 function Lead({ report, isWeek }: { report: UsageReport; isWeek: boolean }) {
   const { scope, bytes, contacts, blocked } = report;
   const period = usePeriod(scope);
-  const isThisWeek = useAppState(({ moment }) => isWeek && scope.toDay === moment.day);
+  const week = useAppState(({ moment }) =>
+    scope.toDay === moment.day ? 'this week' : 'that week',
+  );
   return (
     <Headline
-      title={`Your apps moved ${formatBytes(bytes)} ${isThisWeek ? 'this week' : period}`}
+      title={`Your apps moved ${formatBytes(bytes)} ${isWeek ? week : period}`}
       detail={describeCounts({ contacts, blocked })}
     />
   );
@@ -95,8 +97,8 @@ export function ReportsScreen() {
       empty={<NoTraffic scope={scope} answer={answer} />}
       footer={
         <>
-          {charts && <CsvSection scope={scope} />}
           <Caveats />
+          {charts && <CsvSection scope={scope} />}
         </>
       }
     />
