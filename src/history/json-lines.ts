@@ -7,6 +7,7 @@ export const CHUNK_BYTES = 131_072;
 
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
+/** Stands for a line that was too long to hold, and fails to parse like any other bad one. */
 const OVERLONG_LINE = '?';
 // Control characters and halves of surrogate pairs would not come back from SQLite as they went in.
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
@@ -45,6 +46,7 @@ export async function* readLines(
     const length = takesRest ? bytes.length : lengthOfWholeLines(bytes);
     if (length === 0 && !takesRest) {
       isInOverlongLine = true;
+      // The last byte is read again, in case it is a carriage return.
       end += bytes.length - 1;
       continue;
     }

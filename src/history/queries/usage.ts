@@ -1,6 +1,6 @@
 import { and, desc, sql } from 'drizzle-orm';
 import type { LocalDay } from '../../model/time';
-import { isAmong } from '../bulk';
+import { fetchMany, isAmong } from '../bulk';
 import type { History } from '../history';
 import { usageDays } from '../schema';
 import type { Scope } from '../scope';
@@ -32,14 +32,20 @@ export const usageTotals = (
   networkIds?: readonly string[],
 ): Promise<Usage[]> =>
   history.connection.borrow((db) =>
-    db
-      .select({ id: KEYS[by], bytes })
-      .from(usageDays)
-      .where(
-        and(isLiveIn(scope, usageDays.day), networkIds && isAmong(usageDays.networkId, networkIds)),
-      )
-      .groupBy(KEYS[by])
-      .orderBy(desc(bytes), KEYS[by]),
+    fetchMany(
+      db,
+      db
+        .select({ id: KEYS[by], bytes })
+        .from(usageDays)
+        .where(
+          and(
+            isLiveIn(scope, usageDays.day),
+            networkIds && isAmong(usageDays.networkId, networkIds),
+          ),
+        )
+        .groupBy(KEYS[by])
+        .orderBy(desc(bytes), KEYS[by]),
+    ),
   );
 
 /** Bytes by day and app or network, oldest first. A chart names its series in `ids`. */
@@ -54,11 +60,14 @@ export function usageByDay(
     ? sql<string | null>`iif(${isAmong(key, ids)}, ${key}, null)`
     : sql<string>`${key}`;
   return history.connection.borrow((db) =>
-    db
-      .select({ day: usageDays.day, id: id.as('series'), bytes })
-      .from(usageDays)
-      .where(isLiveIn(scope, usageDays.day))
-      .groupBy(usageDays.day, sql`series`)
-      .orderBy(usageDays.day, sql`series`),
+    fetchMany(
+      db,
+      db
+        .select({ day: usageDays.day, id: id.as('series'), bytes })
+        .from(usageDays)
+        .where(isLiveIn(scope, usageDays.day))
+        .groupBy(usageDays.day, sql`series`)
+        .orderBy(usageDays.day, sql`series`),
+    ),
   );
 }
