@@ -1,7 +1,8 @@
-import { and, between, count, desc, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 import type { Category } from '../../model/category';
 import type { BlockReason } from '../../model/flow';
 import { MINUTE } from '../../model/time';
+import { fetchMany, isAmong } from '../bulk';
 import type { Db } from '../connection';
 import type { Destination, Place } from '../destination';
 import type { History } from '../history';
@@ -49,14 +50,16 @@ export interface ActivityPage {
   next: ActivityCursor | null;
 }
 
-function matches(db: Db, scope: Scope, filter: ActivityFilter): SQL | undefined {
+async function conditionFor(db: Db, scope: Scope, filter: ActivityFilter) {
   const ofRoute = matchesRoute(filter);
-  const routeIds = db
+  const matching = db
     .select({ id: routes.id })
     .from(routes)
     .where(and(eq(routes.source, LIVE), ofRoute));
+  const routeIds = ofRoute && (await fetchMany(db, matching)).map(({ id }) => id);
+  if (routeIds?.length === 0) return sql`false`;
   return and(
-    ofRoute && inArray(flows.routeId, routeIds),
+    routeIds && isAmong(flows.routeId, routeIds),
     filter.verdict && eq(flows.blocked, filter.verdict === 'blocked'),
     eq(flows.counted, true),
     isLiveIn(scope, flows.day),
@@ -107,7 +110,7 @@ export function listActivity(
 ): Promise<ActivityPage> {
   const { before, skip } = cursor ?? { before: Number.MAX_SAFE_INTEGER, skip: 0 };
   return history.connection.borrow(async (db) => {
-    const where = matches(db, scope, filter);
+    const where = await conditionFor(db, scope, filter);
 
     // Fold only the spans that hold a page's worth of connections, not all of history.
     const newest = await db
