@@ -9,7 +9,7 @@ import { checkEdit } from '../policy/parse-setup';
 import { openHistoryFor } from './history-setup';
 import type { Ports } from './ports';
 import { type Findings, findingsRecord, type Install, installRecord, setupRecord } from './records';
-import { type AppState, compileRules, type Given, ruleInputsOf } from './state';
+import { type AppState, checkRulesFit, compileRules, type Given, ruleInputsOf } from './state';
 
 /** The running app: its state, and the ways to change it. Use cases are functions over it. */
 export class App {
@@ -57,6 +57,7 @@ export class App {
     const before = this.state.setup;
     const setup = change(before);
     checkEdit(before, setup);
+    checkRulesFit({ ...this.state, setup }, this.ports.config.ownAppId);
     setupRecord.save(this.ports.settings, setup);
     this.update({ setup });
     await this.publish();

@@ -20,6 +20,8 @@ export function scopeOf(state: AppState, days = Number.POSITIVE_INFINITY): Scope
 
 /** Purges when the day or the retention has changed. */
 export async function enforceRetention(app: App): Promise<void> {
+  // After a fresh start over kept history, the purchase is not known again yet.
+  if (app.state.install.trial === null) return;
   const oldestDay = oldestDayOf(app.state);
   if (oldestDay === app.state.findings.purgedBefore) return;
   await purge(await app.history(), oldestDay);

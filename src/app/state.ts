@@ -1,9 +1,11 @@
 import type { MeterReading } from '../filter/filter-state';
 import { Rules } from '../filter/rules';
-import type { Snapshot } from '../filter/snapshot';
+import { MAX_SNAPSHOT_BYTES, type Snapshot } from '../filter/snapshot';
 import type { Source } from '../history/scope';
 import type { InstalledIndex, InstalledLists } from '../lists/installed';
+import { InputError } from '../model/errors';
 import type { Setup } from '../model/setup';
+import { encodeText } from '../model/text';
 import type { Moment } from '../model/time';
 import { compile, compileStanding } from '../policy/compile/compile';
 import type { CompileFacts } from '../policy/compile/facts';
@@ -14,6 +16,9 @@ import type { ReportImport } from './files/reports';
 import type { FilterHealth } from './filter-health';
 import type { DailyTotals, Findings, Install } from './records';
 import type { ShieldState } from './shield/shield-state';
+
+/** Bytes of the snapshot that are kept free for needed domains, which arrive without an edit. */
+const ROOM_TO_LEARN = 300_000;
 
 /** What is stored or observed. */
 export interface Given extends ShieldState {
@@ -70,26 +75,43 @@ export function ruleInputsOf({ setup, install, findings, lists, wifiName, moment
   ];
 }
 
+const compileFactsOf = (
+  { install, findings, lists, suffixes, wifiName, moment }: Given,
+  ownAppId: string,
+): CompileFacts => ({
+  revision: newId(),
+  ownAppId,
+  today: moment.day,
+  tier: tierOf(install.isPro, install.trial),
+  overrides: install.overrides,
+  wipeCount: install.wipeCount,
+  wifiName,
+  suffixIndex: suffixes.file,
+  listIndexes: Object.fromEntries(Object.entries(lists).map(([id, { file }]) => [id, file])),
+  learnedNeeded: findings.learnedNeeded,
+});
+
 export function compileRules(given: Given, ownAppId: string): Compiled {
-  const { setup, install, suffixes } = given;
-  const lists = Object.entries(given.lists);
-  const facts: CompileFacts = {
-    revision: newId(),
-    ownAppId,
-    today: given.moment.day,
-    tier: tierOf(install.isPro, install.trial),
-    overrides: install.overrides,
-    wipeCount: install.wipeCount,
-    wifiName: given.wifiName,
-    suffixIndex: suffixes.file,
-    listIndexes: Object.fromEntries(lists.map(([id, { file }]) => [id, file])),
-    learnedNeeded: given.findings.learnedNeeded,
-  };
-  const installed = [suffixes, ...lists.map(([, list]) => list)];
+  const facts = compileFactsOf(given, ownAppId);
+  const installed = [given.suffixes, ...Object.values(given.lists)];
   const indexes = new Map(installed.map(({ file, index }) => [file, index]));
   return {
     tier: facts.tier,
-    rules: new Rules(compile(setup, facts), indexes),
-    standing: new Rules(compileStanding(setup, facts), indexes),
+    rules: new Rules(compile(given.setup, facts), indexes),
+    standing: new Rules(compileStanding(given.setup, facts), indexes),
   };
+}
+
+/** Refuses a setup that the filter could not load. Paused rules count, since a purchase wakes them. */
+export function checkRulesFit(given: Given, ownAppId: string): void {
+  const snapshot = compile(given.setup, {
+    ...compileFactsOf(given, ownAppId),
+    tier: { kind: 'pro' },
+    learnedNeeded: [],
+  });
+  if (encodeText(JSON.stringify(snapshot)).length > MAX_SNAPSHOT_BYTES - ROOM_TO_LEARN) {
+    throw new InputError(
+      'That is more rules than the filter can hold. Shorten a group, or delete some blocks.',
+    );
+  }
 }
