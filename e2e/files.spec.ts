@@ -99,12 +99,12 @@ test('a backup is previewed, restored exactly, and undone', async ({
   await openFromShareSheet(page, 'backup.json', backup);
   await expect(page.getByRole('dialog')).toContainText('Allowlist1 added');
   expect(await phone.reaches(AD)).toBe(false);
-  await tap(page, 'Replace my setup');
+  await tap(page, 'Replace');
   expect(await sharedBy(page, 'Save a backup')).toBe(backup);
   expect(await phone.reaches(AD)).toBe(true);
 
   await tap(front, 'Undo the last restore');
-  await tap(page, 'Replace my setup');
+  await tap(page, 'Replace');
   expect(await phone.reaches(AD)).toBe(false);
 });
 

@@ -154,7 +154,7 @@ export function RepairScreen({ navigation, route }: ScreenProps<'Repair'>) {
       {error && <ErrorState error={error} onRetry={refetch} />}
       {data && <Steps appId={appId} diagnosis={data} />}
       <Section title="Other ways">
-        <PauseRow appId={appId} />
+        {data?.obstacles.length === 0 && <PauseRow appId={appId} />}
         <Row
           icon={ActivityIcon}
           tone="orange"

@@ -4,10 +4,9 @@ import { countOf, formatCount } from '../../model/quantities';
 import type { Setup } from '../../model/setup';
 import { changesOnRestore } from '../../policy/backup';
 import { hasPaidFeatures, retentionDaysOf } from '../../policy/tiers';
-import { Button } from '../kit/button';
 import { Chip } from '../kit/chip';
 import { Headline } from '../kit/headline';
-import { Inline } from '../kit/layout';
+import { Column } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Row } from '../kit/row';
 import { Section } from '../kit/section';
@@ -48,7 +47,11 @@ export function RestoreSheet({ setup, onClose }: { setup: Setup; onClose(): void
     );
   }
   return (
-    <Sheet title="Restore" onClose={onClose}>
+    <Sheet
+      title="Restore"
+      onClose={onClose}
+      action={{ label: 'Replace', disabled: isRestoring, onPress: restore }}
+    >
       <Headline title="This replaces your whole setup" detail="You can undo it afterwards." />
       {days < retentionDaysOf(current, tier) && (
         <Notice
@@ -62,16 +65,23 @@ export function RestoreSheet({ setup, onClose }: { setup: Setup; onClose(): void
         footer={hasPaidFeatures(tier) ? undefined : 'Rules that need Pro come back paused.'}
       >
         {changes.map((change) => (
-          <Row key={change.part} title={change.part}>
-            <Inline gap="xs">
-              {EFFECTS.filter(({ effect }) => change[effect] > 0).map(({ effect, tone }) => (
-                <Chip key={effect} tone={tone} label={`${formatCount(change[effect])} ${effect}`} />
-              ))}
-            </Inline>
-          </Row>
+          <Row
+            key={change.part}
+            title={change.part}
+            badge={
+              <Column gap="xs">
+                {EFFECTS.filter(({ effect }) => change[effect] > 0).map(({ effect, tone }) => (
+                  <Chip
+                    key={effect}
+                    tone={tone}
+                    label={`${formatCount(change[effect])} ${effect}`}
+                  />
+                ))}
+              </Column>
+            }
+          />
         ))}
       </Section>
-      <Button label="Replace my setup" busy={isRestoring} onPress={restore} />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { Section } from '../kit/section';
 
 export function ExportSteps() {
   return (
-    <Section title="How to get a report">
+    <Section title="How to get an App Privacy Report">
       <Row
         icon={Settings}
         tone="gray"

@@ -94,7 +94,7 @@ export const CannotFilterPitch = ({ inFull = false }) => (
     icon={Smartphone}
     tone="gray"
     title="This phone cannot filter"
-    text="iOS runs content filters only on supervised phones, children’s accounts and development builds. Its App Privacy Report still shows who your apps talk to."
+    text="iOS runs content filters only on supervised phones, children’s accounts and development builds. Imported reports and the Safari blocker work on all."
     points={inFull ? [SAFARI, TRIAL] : []}
   >
     {inFull && <ExportSteps />}
