@@ -1,3 +1,0 @@
-import { Screen } from '../kit/screen';
-
-export const bareScreen = (title: string) => () => <Screen title={title} />;
