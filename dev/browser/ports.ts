@@ -1,11 +1,11 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { Ports } from '../../src/app/ports';
 import type { Config } from '../../src/model/config';
-import { openDatabase } from '../../src/phone/database';
 import { phonePorts } from '../phone/phone-ports';
 import type { SimulatedPhone } from '../phone/simulated-phone';
 import { bundled } from './bundled';
 import { browserCrashReports } from './crash-reports';
+import { openBrowserDatabase } from './database';
 import { pickFile, shareFile } from './documents';
 import { onFileOpened } from './opened-files';
 
@@ -19,7 +19,7 @@ export const browserPorts = async (phone: SimulatedPhone, config: Config): Promi
   pickFile,
   shareFile,
   onFileOpened,
-  database: await openDatabase(),
+  database: await openBrowserDatabase(),
   settings,
   reportError: await browserCrashReports({ config, settings }),
   ...(!config.productId && { entitlements: null }),

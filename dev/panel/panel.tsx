@@ -22,13 +22,13 @@ function Cards() {
           <ShareCard />
           <ConnectionCard />
           <NetworkCard />
-          <NotificationsCard />
+          <PhoneCard />
         </div>
         <div>
           <PermissionsCard />
           <ClockCard />
           <StoreCard />
-          <PhoneCard />
+          <NotificationsCard />
           {inboxAddress && <MailCard address={inboxAddress} />}
         </div>
       </div>

@@ -66,6 +66,7 @@
   display: grid;
   grid-template-columns: minmax(max-content, 1fr) minmax(0, auto) minmax(max-content, 1fr);
   align-items: center;
+  gap: 8px;
   height: 44px;
   padding-inline: 4px 8px;
   border-bottom: 1px solid transparent;

@@ -1,10 +1,9 @@
 import { DAY, wallClockDate } from '../../src/model/time';
 import type { Path } from '../phone/simulated-filter';
 import type { Connection, SimulatedPhone } from '../phone/simulated-phone';
-import { type Progress, play, type Stage } from './play';
+import { BATCH, type Progress, play, type Stage } from './play';
 import { endingAt, sampleVisits } from './sample';
 
-const BATCH = 250;
 const HOURS_ON_CELLULAR = new Set([8, 9, 12, 13, 17, 18]);
 
 interface Past {

@@ -1,5 +1,7 @@
 import type { Connection, SimulatedPhone } from '../phone/simulated-phone';
 
+/** About as many connections as the filter decides without holding up the page. */
+export const BATCH = 250;
 /** The app takes the log in this often, so that the log stays small. */
 const SETTLE_EVERY = 10_000;
 

@@ -3,7 +3,7 @@ import type { PickedFile } from '../../src/model/picked-file';
 import { formatBytes, MEGABYTE } from '../../src/model/quantities';
 import type { Network } from '../../src/model/setup';
 import { readAttempts } from '../replay/attempts';
-import { type Progress, play, type Stage } from './play';
+import { BATCH, type Progress, play, type Stage } from './play';
 
 const MAX_FILE_BYTES = 500 * MEGABYTE;
 
@@ -34,7 +34,8 @@ export async function replayFile(
   const shift = stage.phone.clock.now() - latest;
   async function* shifted() {
     for await (const batch of readAttempts(file, networks, () => {})) {
-      yield batch.map((attempt) => ({ ...attempt, startedAt: attempt.startedAt + shift }));
+      for (const attempt of batch) attempt.startedAt += shift;
+      while (batch.length > 0) yield batch.splice(0, BATCH);
     }
   }
   return { ...(await play(stage, shifted(), total, progress)), skipped };

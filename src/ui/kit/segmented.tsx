@@ -32,7 +32,7 @@ export function Segmented<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, checked && styles.checked]}>
-              <Text variant="footnote" bold={checked} centered maxFontSizeMultiplier={1.6}>
+              <Text variant="footnote" style={styles.label} centered maxFontSizeMultiplier={1.6}>
                 {option.label}
               </Text>
             </View>
@@ -55,7 +55,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.tile + 2,
     backgroundColor: colors.fill,
   },
-  target: { flex: 1, alignItems: 'stretch', paddingVertical: SPACE.xs + 2 },
+  label: { fontWeight: '500' },
+  target: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch', paddingVertical: SPACE.xs + 2 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xs, borderRadius: RADIUS.tile },
   checked: { backgroundColor: colors.raised, boxShadow: '0 1px 4px rgba(0, 0, 0, 0.14)' },
 }));
