@@ -42,7 +42,6 @@ test('Swift and TypeScript agree on 100,000 events: verdicts, notifications, log
     }
     twins.stop();
   }
-  console.log(seen);
   expect(seen.events).toBeGreaterThan(100_000);
   expect(Math.min(seen.notices, seen.cuts)).toBeGreaterThan(1000);
   expect(seen.ruleKinds).toEqual(new Set(RULE_KINDS.filter((kind) => !kind.endsWith('Profile'))));
