@@ -63,7 +63,7 @@ export function readGroupEntries(text: string, present: readonly string[]): Grou
   if (text.includes('\0')) throw new InputError('This is not plain text. Save the list as UTF-8.');
   const known = new Set(present);
   const entries: GroupEntry[] = [];
-  for (const [at, line] of text.split(/\r*\n|[\r\u2028]/).entries()) {
+  for (const [at, line] of text.split(/\r?\n|[\r\u2028]/).entries()) {
     for (const word of wordsOf(line)) {
       const entry = entryOf(word, at + 1, known);
       entries.push(entry);

@@ -55,7 +55,10 @@ export function AddDomainsSheet({ file, present, onAdd, onClose }: AddDomainsShe
     onAdd(added.map((entry) => entry.text));
   };
   const source = file ? (
-    <Headline title={`${countOf(added.length, 'new domain')} found`} detail={file.name} />
+    <Headline
+      title={text.trim() ? `${countOf(added.length, 'new domain')} found` : 'This file is empty'}
+      detail={file.name}
+    />
   ) : (
     <Section footer="One a line, or separated by commas or spaces. Lines from a hosts file and ||domain^ rules work too.">
       <Field

@@ -6,13 +6,13 @@ import { usesOfGroup } from '../../../policy/groups';
 import { hasPaidFeatures } from '../../../policy/tiers';
 import { HeaderButton } from '../../kit/button';
 import { Chip } from '../../kit/chip';
-import { Headline } from '../../kit/headline';
 import { ListScreen } from '../../kit/list-screen';
 import { Row } from '../../kit/row';
 import { EmptyState } from '../../kit/states';
 import { useStack } from '../../navigation/routes';
 import { PaidNotice, usePaid } from '../../shell/paid';
 import { PausedChip } from '../parts/notices';
+import { RuleHeadline } from '../parts/rule-headline';
 import { type Situation, useSituation } from '../parts/situation';
 import { describeGroup, GROUP_LOOK, groupLook } from './group-look';
 
@@ -57,7 +57,8 @@ export function GroupsScreen() {
       header={
         <>
           {items.length > 0 && (
-            <Headline
+            <RuleHeadline
+              rules="Groups"
               title={headlineOf(
                 items.flatMap(({ group, isBlocked }) => (isBlocked ? group.name : [])),
               )}

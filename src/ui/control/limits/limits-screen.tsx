@@ -4,12 +4,12 @@ import { nameSome } from '../../../model/quantities';
 import { limitSubjectOf, WARNING_PERCENT } from '../../../policy/compile/limits';
 import { isPaidLimit } from '../../../policy/tiers';
 import { HeaderButton } from '../../kit/button';
-import { Headline } from '../../kit/headline';
 import { ListScreen } from '../../kit/list-screen';
 import { EmptyState } from '../../kit/states';
 import { useStack } from '../../navigation/routes';
 import { PaidNotice } from '../../shell/paid';
 import { NotificationsNotice } from '../parts/notices';
+import { RuleHeadline } from '../parts/rule-headline';
 import { type Situation, useSituation } from '../parts/situation';
 import { LIMIT_LOOK } from './limit-look';
 import { LimitRow } from './limit-row';
@@ -44,7 +44,7 @@ export function LimitsScreen() {
       header={
         limits.length > 0 && (
           <>
-            <Headline {...headlineOf(situation)} />
+            <RuleHeadline rules="Limits" {...headlineOf(situation)} />
             {limits.some(isPaidLimit) && (
               <PaidNotice
                 feature="networkLimits"

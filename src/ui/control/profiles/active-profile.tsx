@@ -1,10 +1,10 @@
 import { returnToAutomatic } from '../../../app/control/profiles';
-import { Headline } from '../../kit/headline';
 import { Row } from '../../kit/row';
 import { Section } from '../../kit/section';
 import { useStack } from '../../navigation/routes';
 import { useAttempt } from '../../shell/actions';
 import { useApp } from '../../shell/app-context';
+import { RuleHeadline } from '../parts/rule-headline';
 import { useActiveProfile } from './profile-look';
 
 export function ActiveProfileRow() {
@@ -15,7 +15,7 @@ export function ActiveProfileRow() {
 
 export function ActiveProfileHeadline() {
   const { title, why } = useActiveProfile();
-  return <Headline title={title} detail={`${why}.`} />;
+  return <RuleHeadline rules="Profiles" title={title} detail={`${why}.`} />;
 }
 
 /** Shown while a manual choice stands over networks and schedules. */

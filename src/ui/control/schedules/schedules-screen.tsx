@@ -6,7 +6,6 @@ import { saveSchedule } from '../../../policy/edits/schedules';
 import { profileOf } from '../../../policy/profiles';
 import { HeaderButton } from '../../kit/button';
 import { Chip } from '../../kit/chip';
-import { Headline } from '../../kit/headline';
 import { Inline } from '../../kit/layout';
 import { ListScreen } from '../../kit/list-screen';
 import { Section } from '../../kit/section';
@@ -17,6 +16,7 @@ import { useAppState } from '../../shell/app-context';
 import { PaidNotice, usePaid } from '../../shell/paid';
 import type { Tone } from '../../theme';
 import { PausedChip } from '../parts/notices';
+import { RuleHeadline } from '../parts/rule-headline';
 import { type Situation, useSituation } from '../parts/situation';
 import { useWarnedEdit } from '../parts/warned-edit';
 import { comingTime } from '../parts/words';
@@ -102,7 +102,7 @@ export function SchedulesScreen() {
       actions={<HeaderButton icon={Plus} label="Add schedule" onPress={add} />}
       header={
         <>
-          {hasAny && <Headline {...headlineOf(situation, standings)} />}
+          {hasAny && <RuleHeadline rules="Schedules" {...headlineOf(situation, standings)} />}
           <PaidNotice
             feature="schedules"
             title="Schedules are part of Pro"
