@@ -7,7 +7,7 @@ import { encodeText } from '../model/text';
  * From about 11 MB a file can exhaust the extension's memory. No rule is under 100 bytes, so this
  * also keeps within Safari's 150,000 rules.
  */
-export const MAX_SAFARI_BYTES = 10 * MEGABYTE;
+const MAX_SAFARI_BYTES = 10 * MEGABYTE;
 const DOMAINS_PER_STEP = 256;
 
 export interface SafariSource<Id> {

@@ -40,7 +40,7 @@ export function ListCoverage({ coverage }: { coverage: Coverage }) {
     <Section
       title="Caught by each list"
       action={{ label: 'Choose lists', onPress: () => openTab('Shield') }}
-      footer="A tracker contact is a connection to a known tracker, or to a domain on any list on this iPhone."
+      footer="Only trackers that a list on this iPhone knows can be counted. The more lists you download, the stricter the test."
     >
       {offeredLists(app).map((id) => (
         <CoverageRow key={id} id={id} coverage={coverage} />

@@ -28,7 +28,7 @@ function summaryOf(state: AppState) {
     return inactive('No list is blocking', 'Turn one on to block trackers in every app.');
   }
   if (health.kind !== 'running' && health.kind !== 'checking') {
-    return inactive('Apps are not filtered', 'The Safari blocker still uses your lists.');
+    return inactive('Apps are not filtered', 'The Safari blocker can still use your lists.');
   }
   if (install.overrides.pauses.some(({ appId }) => appId === null)) {
     return inactive('The lists are paused', 'Your own blocks still hold.');
