@@ -68,6 +68,7 @@ export default {
   plugins: [
     ['./modules/net-filter/plugin/with-net-filter.ts', { appGroup }],
     'expo-background-task',
+    'expo-iap',
     [
       'expo-location',
       {
