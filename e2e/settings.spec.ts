@@ -75,7 +75,7 @@ test('a shorter retention says what it deletes, and a longer one is for Pro', as
   await question.getByRole('button', { name: 'Delete' }).click();
   await expect(front.getByRole('radio', { name: '3 days' })).toBeChecked();
   await front.getByRole('radio', { name: '90 days' }).click();
-  await expect(front.getByText('Look further back with Pro')).toBeVisible();
+  await expect(front.getByText('Pro looks further back')).toBeVisible();
 });
 
 test('erasing history keeps the rules, and erasing everything does not', async ({
@@ -138,7 +138,7 @@ test('a crashed screen offers a way back, and its report names nothing', async (
   );
   await front.getByRole('button', { name: 'Keep history' }).click();
   await expect(front.getByText('This screen stopped working')).toBeVisible();
-  await front.getByRole('button', { name: 'Go back' }).dispatchEvent('click');
+  await front.getByRole('button', { name: 'Go back' }).click();
   await expect(front.getByRole('heading', SETTINGS)).toBeVisible();
 
   await expect.poll(() => receiver.bodies).toEqual([expect.stringContaining('Cannot format …')]);

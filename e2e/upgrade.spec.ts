@@ -23,7 +23,7 @@ test('acceptance 9: a network limit 25 h after install opens Upgrade instead', a
   await front.getByRole('button', { name: 'Add limit' }).click();
   await front.getByRole('radio', { name: 'Network' }).click();
   await expect(front.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
-  await expect(front.getByText('Cap each network with Pro')).toBeVisible();
+  await expect(front.getByText('Pro caps each network')).toBeVisible();
 });
 
 test('paid rules pause with the app closed, and resume on purchase', async ({

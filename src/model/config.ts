@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/;
+// A Sentry DSN has its key before the host.
+const LOOPBACK = /^http:\/\/(\w+@)?(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/;
 
 export const addressSchema = z
   .url()

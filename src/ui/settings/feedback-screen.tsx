@@ -35,9 +35,9 @@ const PROMPTS = {
 };
 
 const FAILURES = {
-  unreachable: 'The server cannot be reached. Try again, or use your mail app.',
-  tooMany: 'Too many messages came from your network. Try later, or use your mail app.',
-  refused: 'The server could not pass it on. Try later, or use your mail app.',
+  unreachable: 'The server cannot be reached. Check your connection.',
+  tooMany: 'Too many messages came from your network. Try again later.',
+  refused: 'The server could not pass it on. Try again later.',
   noMailApp: 'No mail app is set up on this phone.',
 };
 
@@ -73,6 +73,9 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
       if (navigation.isFocused()) navigation.goBack();
     });
   const submit = handleSubmit((feedback) => deliver(() => sendFeedback(ports, feedback)));
+  const compose = () =>
+    feedbackMailbox && deliver(() => composeFeedback(ports, feedbackMailbox, getValues()));
+  const fallback = { label: 'Send it by mail instead', onPress: compose };
   const fieldProps = { control, readOnly: formState.isSubmitting, maxLength: MAX_DRAFT_LENGTH };
 
   return (
@@ -102,19 +105,22 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
         />
       </Section>
       {failure && (
-        <Notice kind="error" title="Not sent. Your draft is kept." message={FAILURES[failure]} />
+        <Notice
+          kind="error"
+          title="Not sent. Your draft is kept."
+          message={FAILURES[failure]}
+          action={failure === 'noMailApp' ? undefined : fallback}
+        />
       )}
       <Column gap="sm">
         {relayAddress && <Button label="Send" busy={formState.isSubmitting} onPress={submit} />}
-        {feedbackMailbox && (
-          <Button
-            label="Use your mail app"
-            icon={Mail}
-            variant={relayAddress ? 'plain' : 'filled'}
-            disabled={formState.isSubmitting}
-            onPress={() => deliver(() => composeFeedback(ports, feedbackMailbox, getValues()))}
-          />
-        )}
+        <Button
+          label="Use your mail app"
+          icon={Mail}
+          variant={relayAddress ? 'plain' : 'filled'}
+          disabled={formState.isSubmitting}
+          onPress={compose}
+        />
       </Column>
     </Screen>
   );

@@ -32,7 +32,7 @@ export function PrivacyScreen() {
     <Screen title="Privacy">
       <Headline
         title="Your activity never leaves this phone"
-        detail="There is no account and no VPN. The filter notes which app contacts which domain, and how much data moves. It never looks at what is sent."
+        detail="There is no account and no VPN. The filter notes which app contacts which domain, and how much data moves. It keeps nothing of what is sent."
       />
       {(lists || productId || feedbackMailbox) && (
         <Section

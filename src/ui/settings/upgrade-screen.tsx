@@ -15,13 +15,13 @@ import { PurchaseButtons } from './purchase-buttons';
 import { TierTable } from './tier-table';
 
 const PITCHES: Record<PaidFeature, string> = {
-  lists: 'Block far more trackers with Pro',
-  grades: 'Grade every app with Pro',
-  profiles: 'Add more profiles with Pro',
-  groups: 'Block whole groups with Pro',
-  schedules: 'Set quiet hours with Pro',
-  networkLimits: 'Cap each network with Pro',
-  history: 'Look further back with Pro',
+  lists: 'Pro blocks more trackers',
+  grades: 'Pro grades every app',
+  profiles: 'Pro adds more profiles',
+  groups: 'Pro blocks whole groups',
+  schedules: 'Pro follows a schedule',
+  networkLimits: 'Pro caps each network',
+  history: 'Pro looks further back',
 };
 
 function headlineOf(state: AppState, feature?: PaidFeature) {
@@ -36,7 +36,7 @@ function headlineOf(state: AppState, feature?: PaidFeature) {
     };
   }
   return {
-    title: feature ? PITCHES[feature] : 'Get the full shield with Pro',
+    title: feature ? PITCHES[feature] : 'Unlock the full shield',
     detail: 'Pay once. No subscription.',
   };
 }

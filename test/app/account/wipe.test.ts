@@ -135,3 +135,12 @@ test('a shorter retention deletes just what it said it would', async () => {
   const domains = (await storedFlows(app)).map(({ domain }) => domain);
   expect(domains).toEqual(['day4.example', 'day10.example']);
 });
+
+test('a data limit keeps its total when the days behind it are deleted', async () => {
+  const { app, phone, reaches } = await startUsed();
+  await phone.setTime(START + 3 * DAY);
+  await doChores(app);
+  await changeRetention(app, 1);
+  expect(await storedFlows(app)).toEqual([]);
+  expect(await reaches('visited.example')).toBe(false);
+});
