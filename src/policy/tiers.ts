@@ -21,7 +21,7 @@ export const PAID_FEATURES = {
   profiles: {
     name: 'Your own profiles',
     free: `${FREE_PROFILES}`,
-    pro: 'Unlimited',
+    pro: 'No limit',
     needsFilter: true,
   },
   groups: { name: 'Groups', free: null, pro: 'Any', needsFilter: true },
