@@ -23,13 +23,14 @@ export class UnreadableHistoryError extends Error {
 }
 
 // `synchronous` stays full, because a log segment is deleted once its lines are committed.
+// The cache may grow to 64 MB, which holds a heavy user's history or a very large report.
 const SETTINGS = `
   pragma auto_vacuum = incremental;
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma secure_delete = on;
   pragma temp_store = memory;
-  pragma cache_size = -16000;
+  pragma cache_size = -64000;
 `;
 
 // SQLite's own words. Other failures, such as a full disk or a locked phone, pass with time.
