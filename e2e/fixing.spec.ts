@@ -39,6 +39,18 @@ test('Activity folds retries, filters, explains and allows', async ({ page, phon
   expect(await phone.connect([ad, { ...ad, appId: GAME }])).toEqual([true, false]);
 });
 
+test('Activity warns before it blocks a needed domain', async ({ page, phone, front }) => {
+  await phone.reaches('api.example.com');
+  await tap(front, /^Activity/);
+  await tap(front, 'api.example.com');
+  await tap(page, 'Block for all apps');
+  await expect(page.getByText('Chatter may stop working')).toBeVisible();
+  await tap(page, 'Block anyway');
+  await tap(front, 'api.example.com');
+  await expect(page.getByText('Would be blocked now')).toBeVisible();
+  expect(await phone.reaches('api.example.com', { appId: GAME })).toBe(false);
+});
+
 test('Activity holds still while it is scrolled', async ({ page, phone, front }) => {
   const hosts = Array.from({ length: 30 }, (_, at) => `host${at}.example.net`);
   await phone.connect(hosts.map((domain) => ({ appId: CHAT, domain })));
