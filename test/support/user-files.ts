@@ -1,4 +1,4 @@
-export const PAGE_VISITED = 'secret-page.example';
+const PAGE_VISITED = 'secret-page.example';
 
 const lineOf = (day, [bundleID, domain, hits]) =>
   JSON.stringify({
