@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { SNAPSHOT_PATH } from '../filter/shared-files';
 import type { History } from '../history/history';
+import { eraseHistory, wipe } from '../history/retention';
 import { encodeText } from '../model/text';
 import { type Edit, undoing } from '../policy/edits/edit';
 import { checkEdit } from '../policy/parse-setup';
@@ -16,6 +17,7 @@ export class App {
   readonly ports: Ports;
   readonly store: StoreApi<AppState>;
   readonly phoneTurn = new Mutex();
+  readonly purchaseTurn = new Mutex();
   /** Held while the log is taken in, and by whatever must not meet that half way. */
   readonly historyTurn = new Mutex();
   /** Held while the lists' files are written, read or removed. */
@@ -35,11 +37,16 @@ export class App {
 
   /** Opened on first use, so that rules and first paint need no database, and again after failing. */
   history(): Promise<History> {
-    this.openingHistory ??= openHistoryFor(this.ports, () => this.state.setup).catch((error) => {
-      this.openingHistory = null;
-      throw error;
-    });
+    this.openingHistory ??= this.openHistory();
     return this.openingHistory;
+  }
+
+  /** Works on a history that cannot be opened too. Whoever asks for it meanwhile gets the new one. */
+  async emptyHistory(): Promise<void> {
+    await this.history().then(wipe, () => {
+      this.openingHistory = this.openHistory(eraseHistory(this.ports));
+      return this.openingHistory;
+    });
   }
 
   /** Changes the state in memory, and the rules with it where they depend on the change. */
@@ -60,7 +67,7 @@ export class App {
     checkRulesFit({ ...this.state, setup }, this.ports.config.ownAppId);
     setupRecord.save(this.ports.settings, setup);
     this.update({ setup });
-    await this.publish();
+    await this.tryToPublish();
     return undoing(before, setup);
   }
 
@@ -69,7 +76,7 @@ export class App {
     if (shallow(install, this.state.install)) return;
     installRecord.save(this.ports.settings, install);
     this.update({ install });
-    await this.publish();
+    await this.tryToPublish();
   }
 
   changeFindings(change: Partial<Findings>): void {
@@ -93,5 +100,20 @@ export class App {
       this.publishedRevision = snapshot.revision;
       await this.ports.filter.wake();
     });
+  }
+
+  /** For a change that is stored, and so stands. Upkeep shows a failure, and tries again. */
+  async tryToPublish(): Promise<void> {
+    await this.publish().catch(() => {});
+  }
+
+  private async openHistory(after?: Promise<void>): Promise<History> {
+    try {
+      await after;
+      return await openHistoryFor(this.ports, () => this.state.setup);
+    } catch (error) {
+      this.openingHistory = null;
+      throw error;
+    }
   }
 }

@@ -1,4 +1,3 @@
-import { eraseHistory, wipe } from '../../history/retention';
 import { LIVE } from '../../history/scope';
 import { NO_OVERRIDES } from '../../policy/overrides';
 import type { App } from '../app';
@@ -42,25 +41,26 @@ async function eraseSetup(app: App): Promise<void> {
 }
 
 async function eraseActivity(app: App): Promise<void> {
-  const { derived, filter } = app.ports;
-  await app.history().then(wipe, () => eraseHistory(app.ports));
+  const { derived } = app.ports;
+  await app.emptyHistory();
   eraseStore(derived);
   app.changeFindings({ ...findingsRecord.load(derived), network: app.state.findings.network });
   app.update({ source: LIVE, dailyTotals: dailyTotalsRecord.load(derived), meters: [] });
   forgetImportOutcome(app);
   app.noteHistoryChange();
-  await app.changeInstall({ pendingWipe: null });
-  await filter.wake();
 }
 
 async function erasePending(app: App): Promise<void> {
+  if (!app.state.install.pendingWipe) return;
   // A full disk may refuse the new rules, and is all the more reason to go on. They follow later.
-  await app.publish().catch(() => {});
+  await app.tryToPublish();
   try {
     if (app.state.install.pendingWipe === 'everything') await eraseSetup(app);
   } finally {
-    if (app.state.install.pendingWipe === 'history') await eraseActivity(app);
+    await eraseActivity(app);
   }
+  await app.changeInstall({ pendingWipe: null });
+  await app.ports.filter.wake();
 }
 
 /** The trial and the purchase stay. The raised count makes the filter forget what it holds. */
