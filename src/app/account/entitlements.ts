@@ -16,21 +16,29 @@ export interface Entitlements {
   onChange(listener: () => void): () => void;
 }
 
-/** Asks the store, if something may have changed since it last did. */
-export async function followPurchase(app: App): Promise<void> {
-  const { isPurchaseInDoubt, install } = app.state;
-  if (!isPurchaseInDoubt) return;
-  app.update({ isPurchaseInDoubt: false });
-  const isPro = (await app.ports.entitlements?.isPro()) ?? install.isPro;
-  // Compared with what was known before, so that a slow answer cannot undo a purchase made since.
-  if (isPro !== install.isPro) await app.changeInstall({ isPro });
+async function recordPurchase(app: App, isPro: boolean): Promise<void> {
+  await app.changeInstall({ isPro }).catch((error) => {
+    app.update({ isPurchaseInDoubt: true });
+    throw error;
+  });
 }
+
+/** Asks the store, if something may have changed since it last did, and waits for its answer. */
+export const followPurchase = (app: App): Promise<void> =>
+  app.purchaseTurn.runExclusive(async () => {
+    const { isPurchaseInDoubt, install } = app.state;
+    if (!isPurchaseInDoubt) return;
+    app.update({ isPurchaseInDoubt: false });
+    const isPro = (await app.ports.entitlements?.isPro()) ?? install.isPro;
+    // Compared with what was known before, so that a slow answer cannot undo a purchase made since.
+    if (isPro !== install.isPro) await recordPurchase(app, isPro);
+  });
 
 export async function unlock(
   app: App,
   way: 'purchase' | 'restore',
 ): Promise<PurchaseOutcome | RestoreOutcome> {
   const outcome = (await app.ports.entitlements?.[way]()) ?? 'failed';
-  if (outcome === 'unlocked') await app.changeInstall({ isPro: true });
+  if (outcome === 'unlocked') await recordPurchase(app, true);
   return outcome;
 }
