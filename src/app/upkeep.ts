@@ -5,6 +5,7 @@ import { finishWipe } from './account/wipe';
 import type { App } from './app';
 import { followPhone } from './catch-up';
 import { followDailyTotals } from './daily-totals';
+import { finishRestore } from './files/backup';
 import { followSource } from './files/source';
 import { followHistory } from './follow-history';
 import { openApp } from './open-app';
@@ -19,6 +20,7 @@ const ROUND_EVERY = SECOND;
 type Chore = (app: App) => Promise<void>;
 
 const CHORES: Chore[] = [
+  finishRestore,
   finishWipe,
   followPhone,
   followPurchase,
@@ -31,9 +33,11 @@ const CHORES: Chore[] = [
   keepSafariRules,
 ];
 
-/** Does every chore once, in order. */
+/** Does every chore once, in order, and then throws the first failure. */
 export async function doChores(app: App): Promise<void> {
-  for (const chore of CHORES) await chore(app);
+  const errors: unknown[] = [];
+  for (const chore of CHORES) await chore(app).catch((error) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Repeats the chores, none waiting for another, until the returned function is called. */

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { CHUNK_BYTES } from '../../history/json-lines';
 import { looksLikeReport } from '../../history/reports/record';
 import type { PickedFile } from '../../model/picked-file';
@@ -6,36 +5,39 @@ import type { Setup } from '../../model/setup';
 import { writeBackup } from '../../policy/backup';
 import { parseSetup } from '../../policy/parse-setup';
 import type { App } from '../app';
+import { setupRecord } from '../records';
 import { storedRecord } from '../stored-record';
 import { datedFileName } from './file-name';
 
-const replacedSchema = z.object({
-  version: z.literal(1),
-  setup: z.looseObject({}).transform(parseSetup).optional(),
-});
-
-const replacedRecord = storedRecord('replacedSetup', replacedSchema.parse);
+const replacedRecord = storedRecord('replacedSetup', parseSetup);
+/** Holds the current setup during a restore, while `replacedRecord` may hold the only copy of the next. */
+const OUTGOING_KEY = 'outgoingSetup';
 
 export const shareBackup = (app: App): Promise<void> =>
   app.ports.shareFile(datedFileName(app, 'backup.json'), writeBackup(app.state.setup));
 
 /** Replaces the whole setup, and keeps the old one to go back to. */
 export async function restoreSetup(app: App, setup: Setup): Promise<void> {
-  const { derived } = app.ports;
-  const earlier = replacedRecord.loadOrReset(derived);
-  replacedRecord.save(derived, { version: 1, setup: app.state.setup });
-  try {
-    await app.edit(() => setup);
-  } catch (error) {
-    // A restore that was refused must not cost the way back from the one before.
-    if (app.state.setup !== setup) replacedRecord.save(derived, earlier);
-    throw error;
-  }
+  const { settings } = app.ports;
+  await finishRestore(app);
+  settings.set(
+    OUTGOING_KEY,
+    settings.getString(setupRecord.key) ?? JSON.stringify(app.state.setup),
+  );
+  await app.edit(() => setup).finally(() => finishRestore(app));
+}
+
+/** Also a chore. A restore that was refused or cut short leaves the way back from the one before. */
+export async function finishRestore({ ports: { settings } }: App): Promise<void> {
+  const outgoing = settings.getString(OUTGOING_KEY);
+  if (outgoing === undefined) return;
+  if (outgoing !== settings.getString(setupRecord.key)) settings.set(replacedRecord.key, outgoing);
+  settings.remove(OUTGOING_KEY);
 }
 
 /** The setup as it was before the last restore. */
-export const replacedSetup = (app: App): Setup | undefined =>
-  replacedRecord.loadOrReset(app.ports.derived).setup;
+export const replacedSetup = ({ ports: { settings } }: App): Setup | undefined =>
+  settings.getAllKeys().includes(replacedRecord.key) ? replacedRecord.load(settings) : undefined;
 
 /** For a file from the share sheet, where the user has not said which kind it is. */
 export const seemsToBeBackup = async (file: PickedFile): Promise<boolean> =>
