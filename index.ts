@@ -34,7 +34,8 @@ import { App } from './src/ui/app';
 import type { UiPorts } from './src/ui/ports';
 
 const config = configSchema.parse(Constants.expoConfig?.extra?.config);
-const settings = createMMKV({ id: 'settings' });
+// By default MMKV answers one bad checksum by discarding the file, and every rule with it.
+const settings = createMMKV({ id: 'settings', recoveryStrategy: 'recover-on-error' });
 const reportError = startCrashReports(sentry, { config, settings });
 const { sharedUri, historyPath } = netFilter.prepareFolders();
 
