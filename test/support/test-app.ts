@@ -4,7 +4,9 @@ import { SimulatedPhone } from '../../dev/phone/simulated-phone';
 import { catchUp } from '../../src/app/catch-up';
 import { enableFilter, finishOnboarding } from '../../src/app/onboarding';
 import { openApp } from '../../src/app/open-app';
+import { LEDGER_FOLDER, LOG_FOLDER } from '../../src/filter/shared-files';
 import { allFlows } from '../../src/history/queries/flows';
+import { decodeText } from '../../src/model/text';
 import { parseSetup } from '../../src/policy/parse-setup';
 
 /** A Monday, at noon. */
@@ -44,4 +46,17 @@ export async function storedFlows(app) {
   const flows = [];
   for await (const flow of allFlows(await app.history())) flows.push(flow);
   return flows;
+}
+
+/** Every store, shared file and table, as text. */
+export async function allThatIsStored({ settings, derived, files, database }) {
+  const texts = [settings, derived].flatMap((store) => store.getAllKeys().map(store.getString));
+  for (const folder of ['rules', 'activity', LOG_FOLDER, LEDGER_FOLDER]) {
+    for (const { name } of await files.list(folder)) {
+      texts.push(decodeText(await files.read(`${folder}/${name}`)));
+    }
+  }
+  const tables = await database.query("select name from sqlite_schema where type = 'table'", []);
+  for (const [table] of tables) texts.push(await database.query(`select * from ${table}`, []));
+  return texts.join('\n');
 }

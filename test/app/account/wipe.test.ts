@@ -5,11 +5,9 @@ import { wipeData } from '../../../src/app/account/wipe';
 import { openReport } from '../../../src/app/files/reports';
 import { openApp } from '../../../src/app/open-app';
 import { doChores } from '../../../src/app/upkeep';
-import { LEDGER_FOLDER, LOG_FOLDER } from '../../../src/filter/shared-files';
 import { LIVE } from '../../../src/history/scope';
-import { decodeText } from '../../../src/model/text';
 import { DAY } from '../../../src/model/time';
-import { CHAT, START, startTestApp, storedFlows } from '../../support/test-app';
+import { allThatIsStored, CHAT, START, startTestApp, storedFlows } from '../../support/test-app';
 import { fileOf, reportText } from '../../support/user-files';
 
 const setup = {
@@ -24,19 +22,6 @@ async function startUsed(phone = {}) {
   await started.reaches('visited.example', { bytesIn: 765_432 });
   await doChores(started.app);
   return started;
-}
-
-/** Every store, shared file and table, as text. */
-async function allThatIsStored({ settings, derived, files, database }) {
-  const texts = [settings, derived].flatMap((store) => store.getAllKeys().map(store.getString));
-  for (const folder of ['rules', 'activity', LOG_FOLDER, LEDGER_FOLDER]) {
-    for (const { name } of await files.list(folder)) {
-      texts.push(decodeText(await files.read(`${folder}/${name}`)));
-    }
-  }
-  const tables = await database.query("select name from sqlite_schema where type = 'table'", []);
-  for (const [table] of tables) texts.push(await database.query(`select * from ${table}`, []));
-  return texts.join('\n');
 }
 
 test('erasing history leaves no activity anywhere, and the rules at work', async () => {
