@@ -24,7 +24,7 @@ import { network } from './src/phone/network';
 import { notifications } from './src/phone/notifications';
 import { onFileOpened } from './src/phone/opened-files';
 import { pickFile } from './src/phone/pick-file';
-import { region } from './src/phone/region';
+import { region, uses24HourClock } from './src/phone/region';
 import { safari } from './src/phone/safari';
 import { sentry } from './src/phone/sentry';
 import { sha256 } from './src/phone/sha256';
@@ -55,6 +55,7 @@ const ports: Ports = {
   composeMail,
   reportError,
   region,
+  uses24HourClock,
   fetch,
   sha256,
   pickFile,

@@ -11,12 +11,12 @@ const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, hotspot: Link, ethernet: C
 
 /** The simulated phone's time and network, and its home indicator. */
 export function StatusBar() {
-  const { network, isOffline } = usePhoneState();
+  const { network, isOffline, uses24HourClock } = usePhoneState();
   const NetworkIcon = isOffline ? Plane : NETWORK_ICONS[network.type];
   return (
     <div aria-hidden>
       <div className="status-bar">
-        {format(usePhoneTime(), 'HH:mm')}
+        {format(usePhoneTime(), uses24HourClock ? 'HH:mm' : 'h:mm')}
         <div className="island" />
         <div className="signals">
           <NetworkIcon size={18} strokeWidth={2.5} />

@@ -72,6 +72,7 @@ export const phonePorts = (phone: SimulatedPhone) => ({
     return 'sent';
   },
   region: () => phone.state.region,
+  uses24HourClock: () => phone.state.uses24HourClock,
   fetch: fetchOf(phone),
   sha256: async (bytes: Uint8Array) =>
     new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes))),

@@ -11,6 +11,7 @@ export interface PhoneState {
   frozenAt: number | null;
   timeZone: string;
   region: string | null;
+  uses24HourClock: boolean;
   permission: FilterPermission;
   /** What comes of the next request to turn the filter on. */
   permissionAnswer: Exclude<FilterPermission, 'off'>;
@@ -40,6 +41,7 @@ export const initialPhoneState = (): PhoneState => ({
   frozenAt: null,
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   region: new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null,
+  uses24HourClock: !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
   permission: 'off',
   permissionAnswer: 'on',
   isFilterStopped: false,

@@ -82,6 +82,7 @@ export interface Ports {
   reportError(error: unknown): void;
   /** The country code of the phone's region setting. */
   region(): string | null;
+  uses24HourClock(): boolean;
   fetch: typeof fetch;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   /** Shows the system's file picker. Null if the user cancels. */

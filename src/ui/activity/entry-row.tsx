@@ -8,9 +8,9 @@ import { Avatar } from '../kit/avatar';
 import { CategoryChip, Chip } from '../kit/chip';
 import { Inline } from '../kit/layout';
 import { Row } from '../kit/row';
-import { useApp, useAppState } from '../shell/app-context';
+import { useAppState } from '../shell/app-context';
+import { useTimeOf } from '../shell/times';
 import { facts } from '../traffic/words';
-import { timeOf } from './times';
 import { lookOf } from './verdict-look';
 
 interface EntryRowProps {
@@ -20,7 +20,7 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
-  const { clock } = useApp().ports;
+  const timeOf = useTimeOf();
   const setup = useAppState((state) => state.setup);
   const { appId, startedAt, count, category, blocked, rule } = entry;
   const appName = appNameOf(setup, appId);
@@ -31,7 +31,7 @@ export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
     <Row
       leading={<Avatar name={appName} />}
       title={destinationLabel(entry)}
-      subtitle={facts(appName, timeOf(clock, startedAt), count > 1 && countOf(count, 'time'))}
+      subtitle={facts(appName, timeOf(startedAt), count > 1 && countOf(count, 'time'))}
       onPress={onPress}
     >
       <Inline gap="xs">

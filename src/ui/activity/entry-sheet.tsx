@@ -13,10 +13,10 @@ import { Section } from '../kit/section';
 import { Sheet } from '../kit/sheet';
 import { placeNameOf } from '../map/places';
 import { useApp, useAppState } from '../shell/app-context';
+import { useTimeOf } from '../shell/times';
 import { useAppName } from '../traffic/rows';
-import { companyNameOf } from '../traffic/words';
+import { companyNameOf, dayNameOf } from '../traffic/words';
 import { Remedies } from './remedies';
-import { dayNameOf, timeOf } from './times';
 import { lookOf } from './verdict-look';
 
 interface EntryProps {
@@ -51,13 +51,14 @@ function Verdicts({ entry, isLive }: EntryProps) {
 
 function Facts({ entry, isLive }: EntryProps) {
   const { clock } = useApp().ports;
+  const timeOf = useTimeOf();
   const { setup, today } = useAppState(({ setup, moment }) => ({ setup, today: moment.day }));
   const { startedAt, place, networkId, bytes, count } = entry;
   const day = dayNameOf(momentOf(clock, startedAt).day, today);
   const facts = {
     Category: CATEGORY_NAMES[entry.category],
     [isLive ? 'Connections' : 'Contacts']: formatCount(count),
-    [count > 1 ? 'Latest' : 'Time']: `${day}, ${timeOf(clock, startedAt)}`,
+    [count > 1 ? 'Latest' : 'Time']: `${day}, ${timeOf(startedAt)}`,
     Data: bytes ? formatBytes(bytes) : null,
     Network: networkId && networkLabelOf(setup, networkId),
     Place: place !== UNKNOWN_PLACE && placeNameOf(place),

@@ -9,7 +9,7 @@ import { Notice } from '../kit/notice';
 import { Row } from '../kit/row';
 import { useAttempt } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
-import { timeOf } from './times';
+import { useTimeOf } from '../shell/times';
 
 /** Without an app, it is about all of them. */
 interface PauseProps {
@@ -19,10 +19,11 @@ interface PauseProps {
 function usePauses() {
   const app = useApp();
   const attempt = useAttempt();
+  const timeOf = useTimeOf();
   const pauses = useAppState(({ install }) => install.overrides.pauses);
   return pauses.map(({ appId, until }) => ({
     appId,
-    endsAt: timeOf(app.ports.clock, until),
+    endsAt: timeOf(until),
     resume: () => attempt(() => resumeBlocking(app, appId)),
   }));
 }

@@ -14,8 +14,8 @@ import { Row } from '../kit/row';
 import { Padded, Section } from '../kit/section';
 import { useEdit } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
+import { useTimeOf } from '../shell/times';
 import { facts } from '../traffic/words';
-import { timeOf } from './times';
 import { useRuleLink } from './use-rule-link';
 import { lookOf } from './verdict-look';
 
@@ -78,14 +78,14 @@ interface TrialCardProps {
 }
 
 export function TrialCard({ domain, until, hasNext, onKeep, onNext, onStop }: TrialCardProps) {
-  const { clock } = useApp().ports;
+  const timeOf = useTimeOf();
   return (
     <Section>
       <Row
         icon={Timer}
         tone="orange"
         title={domain}
-        subtitle={`Allowed until ${timeOf(clock, until)}`}
+        subtitle={`Allowed until ${timeOf(until)}`}
         accessory={<SmallButton label="Stop" tone="gray" onPress={onStop} />}
       />
       <Padded>

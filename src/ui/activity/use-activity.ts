@@ -6,7 +6,7 @@ import type { ActivityCursor } from '../../history/queries/activity';
 import { type Clock, type LocalDay, momentOf } from '../../model/time';
 import { LIVE_KEY } from '../shell/answers';
 import { useApp, useScope } from '../shell/app-context';
-import { dayNameOf } from './times';
+import { dayNameOf } from '../traffic/words';
 
 function byDay(entries: Entry[], clock: Clock, today: LocalDay) {
   const days = new Map<LocalDay, Entry[]>();

@@ -18,6 +18,7 @@ import { SwitchRow } from '../kit/toggle';
 import { useAttempt } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
 import { usePaid } from '../shell/paid';
+import { useTimeOf } from '../shell/times';
 import { facts } from '../traffic/words';
 
 const DESCRIPTIONS: Record<ListId, string> = {
@@ -56,14 +57,15 @@ function describeFailure(name: string, { count, progress, failure }: ListStatus)
 function ListRow({ id }: { id: ListId }) {
   const app = useApp();
   const attempt = useAttempt();
+  const timeOf = useTimeOf();
   const { isUnlocked, offerUpgrade } = usePaid('lists');
   const status = useAppState((state) => statusOf(state, id));
   const { isEnabled, count, updatedAt, progress } = status;
   const name = LIST_NAMES[id];
   const isLocked = isPaidList(id) && !isUnlocked;
   const isOn = isEnabled && !isLocked;
-  const pattern = isCommunityList(id) ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy';
-  const date = updatedAt ? format(wallClockDate(app.ports.clock, updatedAt), pattern) : null;
+  const day = updatedAt ? format(wallClockDate(app.ports.clock, updatedAt), 'd MMM yyyy') : null;
+  const date = updatedAt && isCommunityList(id) ? `${day}, ${timeOf(updatedAt)}` : day;
   const copy = count ? facts(countOf(count, 'domain'), date) : 'Not downloaded';
   const lock = isEnabled ? { label: 'Paused', icon: Pause } : { label: 'Pro', icon: Lock };
   return (

@@ -28,6 +28,9 @@ export const heardFrom = (companyId: string, appCount: number, period: string): 
 export const formatDay = (day: LocalDay, pattern = 'd MMM'): string =>
   format(dateOfDay(day), pattern);
 
+export const dayNameOf = (day: LocalDay, today: LocalDay): string =>
+  ['Today', 'Yesterday'][today - day] ?? formatDay(day, 'EEEE d MMMM');
+
 export const formatSpan = ({ fromDay, toDay }: DaySpan): string =>
   fromDay === toDay
     ? formatDay(fromDay, 'EEEE d MMM')

@@ -7,6 +7,7 @@ import { FormField } from '../../kit/field';
 import { Section } from '../../kit/section';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../shell/app-context';
+import { type FormatTime, useFormatTime } from '../../shell/times';
 import { AppsSection } from '../parts/apps-section';
 import { useDraft } from '../parts/draft';
 import { EditorScreen } from '../parts/editor-screen';
@@ -16,7 +17,7 @@ import { deletedToo } from '../parts/words';
 import { describeTimes } from '../schedules/schedule-look';
 import { DomainsSection } from './domains-section';
 
-function removalOf(setup: Setup, { id, name }: Group): Removal {
+function removalOf(setup: Setup, { id, name }: Group, formatTime: FormatTime): Removal {
   const { profiles, schedules } = usesOfGroup(setup, id);
   const blockers = nameSome(profiles.map((profile) => profile.name));
   return {
@@ -25,13 +26,17 @@ function removalOf(setup: Setup, { id, name }: Group): Removal {
     edit: removeGroup(id),
     consequences: [
       blockers && `${blockers} will no longer block it.`,
-      deletedToo('schedule', schedules.map(describeTimes)),
+      deletedToo(
+        'schedule',
+        schedules.map((times) => describeTimes(times, formatTime)),
+      ),
     ],
   };
 }
 
 export function GroupEditor({ route }: ScreenProps<'GroupEditor'>) {
   const setup = useAppState((state) => state.setup);
+  const formatTime = useFormatTime();
   const saved = groupOf(setup, route.params?.id);
   const { form, values, errors, set } = useDraft(
     () => groupDraftOf(saved),
@@ -43,7 +48,7 @@ export function GroupEditor({ route }: ScreenProps<'GroupEditor'>) {
       form={form}
       editOf={saveGroup}
       paidFeature="groups"
-      removal={saved && removalOf(setup, saved)}
+      removal={saved && removalOf(setup, saved, formatTime)}
     >
       <Section>
         <FormField control={form.control} name="name" label="Name" placeholder="News" />

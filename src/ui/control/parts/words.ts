@@ -10,6 +10,7 @@ import {
   type Moment,
 } from '../../../model/time';
 import { appNameOf } from '../../../policy/apps';
+import type { FormatTime } from '../../shell/times';
 import { formatDay } from '../../traffic/words';
 
 export const nameApps = (setup: Setup, appIds: readonly string[]): string =>
@@ -28,9 +29,10 @@ export function comingDay(day: LocalDay, today: LocalDay): string {
 }
 
 /** "06:00" within a day, and "Monday 06:00" beyond. */
-export function comingTime(moment: Moment, now: Moment): string {
+export function comingTime(moment: Moment, now: Moment, formatTime: FormatTime): string {
   const dateOf = ({ day, minuteOfWeek }: Moment) =>
     addMinutes(dateOfDay(day), minuteOfWeek % MINUTES_PER_DAY);
   const isSoon = dateOf(moment) < addMinutes(dateOf(now), MINUTES_PER_DAY);
-  return format(dateOf(moment), isSoon ? 'HH:mm' : 'EEEE HH:mm');
+  const time = formatTime(format(dateOf(moment), 'HH:mm'));
+  return isSoon ? time : `${formatDay(moment.day, 'EEEE')} ${time}`;
 }

@@ -10,6 +10,7 @@ import { Section } from '../../kit/section';
 import { SwitchRow } from '../../kit/toggle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../shell/app-context';
+import { type FormatTime, useFormatTime } from '../../shell/times';
 import { nameLimit } from '../limits/limit-look';
 import { AppsSection } from '../parts/apps-section';
 import { useDraft } from '../parts/draft';
@@ -30,7 +31,12 @@ const APP_LISTS = {
   },
 };
 
-function removalOf(setup: Setup, { id, name }: Profile, isActive: boolean): Removal {
+function removalOf(
+  setup: Setup,
+  { id, name }: Profile,
+  isActive: boolean,
+  formatTime: FormatTime,
+): Removal {
   const { networks, isForHotspots, schedules, limits } = usesOfProfile(setup, id);
   const places = [...networks.map(({ label }) => label), ...(isForHotspots ? ['hotspots'] : [])];
   return {
@@ -40,7 +46,10 @@ function removalOf(setup: Setup, { id, name }: Profile, isActive: boolean): Remo
     consequences: [
       isActive && 'It is on now.',
       places.length > 0 && `It will no longer turn on for ${nameSome(places)}.`,
-      deletedToo('schedule', schedules.map(describeTimes)),
+      deletedToo(
+        'schedule',
+        schedules.map((times) => describeTimes(times, formatTime)),
+      ),
       deletedToo(
         'limit',
         limits.map((limit) => nameLimit(setup, limit)),
@@ -52,6 +61,7 @@ function removalOf(setup: Setup, { id, name }: Profile, isActive: boolean): Remo
 export function ProfileEditor({ route }: ScreenProps<'ProfileEditor'>) {
   const setup = useAppState((state) => state.setup);
   const active = useActiveProfile();
+  const formatTime = useFormatTime();
   const saved = profileOf(setup, route.params?.id);
   const { form, values, set } = useDraft(
     () => profileDraftOf(saved),
@@ -66,7 +76,7 @@ export function ProfileEditor({ route }: ScreenProps<'ProfileEditor'>) {
       form={form}
       editOf={saveProfile}
       paidFeature={isPaid && 'profiles'}
-      removal={isOwn && saved && removalOf(setup, saved, active.id === saved.id)}
+      removal={isOwn && saved && removalOf(setup, saved, active.id === saved.id, formatTime)}
     >
       {isOwn && (
         <Section>

@@ -10,6 +10,7 @@ import { groupsBlockedBy } from '../../../policy/groups';
 import { networkLabelOf } from '../../../policy/networks';
 import { appIdsWith, profileNameOf, profileOf } from '../../../policy/profiles';
 import { hasPaidFeatures } from '../../../policy/tiers';
+import { type FormatTime, useFormatTime } from '../../shell/times';
 import type { Tone } from '../../theme';
 import { facts } from '../../traffic/words';
 import { type Situation, useSituation } from '../parts/situation';
@@ -37,11 +38,11 @@ export function describeProfile({ setup, tier }: Situation, profile: Profile): s
   return summary || 'Every app may connect';
 }
 
-function whyActive(situation: Situation): string {
+function whyActive(situation: Situation, formatTime: FormatTime): string {
   const { setup, findings, moment } = situation;
   const network = networkLabelOf(setup, findings.network.id);
   const next = nextSwitchOf(situation);
-  const time = next && comingTime(next.moment, moment);
+  const time = next && comingTime(next.moment, moment, formatTime);
   switch (activeProfileOf(situation).chosenBy) {
     case 'manualProfile':
       return 'Your choice, until the network changes';
@@ -63,12 +64,13 @@ function whyActive(situation: Situation): string {
 /** The active profile, and in words why it is on and until when. */
 export function useActiveProfile() {
   const situation = useSituation();
+  const formatTime = useFormatTime();
   const { id, chosenBy } = activeProfileOf(situation);
   return {
     id,
     isManual: chosenBy === 'manualProfile',
     title: `${profileNameOf(situation.setup, id)} profile is on`,
-    why: whyActive(situation),
+    why: whyActive(situation, formatTime),
     look: profileLook(profileOf(situation.setup, id)),
   };
 }

@@ -14,6 +14,7 @@ import { Segmented } from '../../kit/segmented';
 import { TimeRow } from '../../kit/time-row';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../shell/app-context';
+import { type FormatTime, useFormatTime } from '../../shell/times';
 import { describeGroup, groupLook } from '../groups/group-look';
 import { toggled, useDraft } from '../parts/draft';
 import { EditorScreen } from '../parts/editor-screen';
@@ -32,9 +33,11 @@ const ACTION_NOTES = {
   profile: 'A profile that you chose yourself, or that the network has, comes first.',
 };
 
-function noteOn({ start, end }: Times): string | undefined {
+function noteOn({ start, end }: Times, formatTime: FormatTime): string | undefined {
   if (start === end) return 'Equal times mean 24 hours.';
-  return end < start ? `Runs past midnight, and ends at ${end} the next day.` : undefined;
+  return end < start
+    ? `Runs past midnight, and ends at ${formatTime(end)} the next day.`
+    : undefined;
 }
 
 function blockedBy(setup: Setup, { action, targetId }: Schedule) {
@@ -51,6 +54,7 @@ function blockedBy(setup: Setup, { action, targetId }: Schedule) {
 
 export function ScheduleEditor({ route }: ScreenProps<'ScheduleEditor'>) {
   const setup = useAppState((state) => state.setup);
+  const formatTime = useFormatTime();
   const saved = setup.schedules.find(({ id }) => id === route.params?.id);
   const { form, values, errors, set } = useDraft(
     () => scheduleDraftOf(saved),
@@ -91,7 +95,7 @@ export function ScheduleEditor({ route }: ScreenProps<'ScheduleEditor'>) {
         )}
         <FieldError message={errors.targetId?.message} />
       </Section>
-      <Section footer={noteOn(values)}>
+      <Section footer={noteOn(values, formatTime)}>
         <TimeRow label="Start" value={values.start} onChange={(time) => set({ start: time })} />
         <TimeRow label="End" value={values.end} onChange={(time) => set({ end: time })} />
       </Section>

@@ -3,6 +3,7 @@ import type { Schedule, Setup } from '../../../model/setup';
 import { groupOf } from '../../../policy/groups';
 import { profileOf } from '../../../policy/profiles';
 import { DAYS_FROM_MONDAY, type Times } from '../../../policy/week';
+import type { FormatTime } from '../../shell/times';
 import type { Tone } from '../../theme';
 
 export const SCHEDULE_LOOK = { icon: CalendarClock, tone: 'purple' } as const;
@@ -26,11 +27,11 @@ export function scheduleTone({ schedules }: Setup, id: string): Tone {
 }
 
 /** "Weekdays, 22:00–06:00". */
-export function describeTimes({ days, start, end }: Times): string {
+export function describeTimes({ days, start, end }: Times, formatTime: FormatTime): string {
   const ordered = DAYS_FROM_MONDAY.filter((day) => days.includes(day));
   const when = NAMED_DAYS.get(ordered.join('')) ?? ordered.map(shortDayName).join(', ');
-  if (start !== end) return `${when}, ${start}–${end}`;
-  return start === '00:00' ? `${when}, all day` : `${when}, 24 hours from ${start}`;
+  if (start !== end) return `${when}, ${formatTime(start)}–${formatTime(end)}`;
+  return start === '00:00' ? `${when}, all day` : `${when}, 24 hours from ${formatTime(start)}`;
 }
 
 export const targetNameOf = (setup: Setup, { action, targetId }: Schedule): string =>

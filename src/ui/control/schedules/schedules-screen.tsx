@@ -14,6 +14,7 @@ import { SwitchRow } from '../../kit/toggle';
 import { useStack } from '../../navigation/routes';
 import { useAppState } from '../../shell/app-context';
 import { PaidNotice, usePaid } from '../../shell/paid';
+import { type FormatTime, useFormatTime } from '../../shell/times';
 import type { Tone } from '../../theme';
 import { PausedChip } from '../parts/notices';
 import { RuleHeadline } from '../parts/rule-headline';
@@ -50,10 +51,10 @@ function standingOf(situation: Situation, schedule: Schedule): Standing {
 }
 
 /** What runs now or, failing that, starts next. */
-function headlineOf({ setup, moment }: Situation, standings: Standing[]) {
+function headlineOf({ setup, moment }: Situation, standings: Standing[], formatTime: FormatTime) {
   const soonest = [...standings].sort((a, b) => (a.turnsAt?.at ?? 0) - (b.turnsAt?.at ?? 0));
   const say = ({ schedule, turnsAt }: Standing, turn: string) => {
-    const when = turnsAt ? `${turn} ${comingTime(turnsAt, moment)}` : 'all week';
+    const when = turnsAt ? `${turn} ${comingTime(turnsAt, moment, formatTime)}` : 'all week';
     return `${targetNameOf(setup, schedule)} is ${ACTION_WORDS[schedule.action].state} ${when}`;
   };
   const running = soonest.find(({ kind }) => kind === 'running');
@@ -66,6 +67,7 @@ function headlineOf({ setup, moment }: Situation, standings: Standing[]) {
 
 function ScheduleRow({ schedule, kind, tone }: Standing) {
   const stack = useStack();
+  const formatTime = useFormatTime();
   const edit = useWarnedEdit();
   const setup = useAppState((state) => state.setup);
   const { ifUnlocked } = usePaid('schedules');
@@ -76,7 +78,7 @@ function ScheduleRow({ schedule, kind, tone }: Standing) {
       icon={action === 'profile' ? profileLook(profileOf(setup, targetId)).icon : VolumeX}
       tone={tone}
       title={`${ACTION_WORDS[action].verb} ${targetNameOf(setup, schedule)}`}
-      subtitle={describeTimes(schedule)}
+      subtitle={describeTimes(schedule, formatTime)}
       value={schedule.enabled}
       onChange={(turnsOn) => (turnsOn ? ifUnlocked(toggle) : toggle())}
       onPress={() => stack.navigate('ScheduleEditor', { id })}
@@ -88,6 +90,7 @@ function ScheduleRow({ schedule, kind, tone }: Standing) {
 
 export function SchedulesScreen() {
   const stack = useStack();
+  const formatTime = useFormatTime();
   const situation = useSituation();
   const { ifUnlocked } = usePaid('schedules');
   const standings = situation.setup.schedules.map((schedule) => standingOf(situation, schedule));
@@ -102,7 +105,9 @@ export function SchedulesScreen() {
       actions={<HeaderButton icon={Plus} label="Add schedule" onPress={add} />}
       header={
         <>
-          {hasAny && <RuleHeadline rules="Schedules" {...headlineOf(situation, standings)} />}
+          {hasAny && (
+            <RuleHeadline rules="Schedules" {...headlineOf(situation, standings, formatTime)} />
+          )}
           <PaidNotice
             feature="schedules"
             title="Schedules are part of Pro"

@@ -3,6 +3,7 @@ import { MINUTES_PER_DAY } from '../../../model/time';
 import { DAYS_FROM_MONDAY, stretchesOn, type Times } from '../../../policy/week';
 import { Text } from '../../kit/text';
 import { useAppState } from '../../shell/app-context';
+import { useFormatTime } from '../../shell/times';
 import { SPACE, type Tone, themedStyles, useTheme } from '../../theme';
 import { describeTimes, shortDayName } from './schedule-look';
 
@@ -54,7 +55,9 @@ function DayTrack({ day, schedules }: { day: number; schedules: readonly Drawn[]
 /** The week, a day a line, with a mark at the present moment. */
 export function WeekChart({ schedules }: { schedules: readonly Drawn[] }) {
   const styles = useStyles();
-  const inWords = schedules.map(describeTimes).join('; ') || 'nothing scheduled';
+  const formatTime = useFormatTime();
+  const inWords =
+    schedules.map((times) => describeTimes(times, formatTime)).join('; ') || 'nothing scheduled';
   return (
     <View accessible role="img" aria-label={`The week: ${inWords}`} style={styles.week}>
       {DAYS_FROM_MONDAY.map((day) => (
@@ -69,7 +72,7 @@ export function WeekChart({ schedules }: { schedules: readonly Drawn[] }) {
             maxFontSizeMultiplier={1.3}
             style={styles.hour}
           >
-            {`${hour}:00`.padStart(5, '0')}
+            {formatTime(`${hour}:00`.padStart(5, '0')).replace(/:00(?=\s)/, '')}
           </Text>
         ))}
       </View>
