@@ -1,6 +1,12 @@
+import { useMemo } from 'react';
 import { nameSome } from '../../../model/quantities';
 import type { Group, Setup } from '../../../model/setup';
-import { groupDraftOf, groupDraftSchema } from '../../../policy/drafts/group';
+import {
+  groupDraftOf,
+  groupDraftSchema,
+  joinDomains,
+  splitDomains,
+} from '../../../policy/drafts/group';
 import { removeGroup, saveGroup } from '../../../policy/edits/groups';
 import { groupOf, usesOfGroup } from '../../../policy/groups';
 import { FormField } from '../../kit/field';
@@ -42,6 +48,9 @@ export function GroupEditor({ route }: ScreenProps<'GroupEditor'>) {
     () => groupDraftOf(saved),
     ({ id }) => groupDraftSchema(setup, id),
   );
+  const { appIds } = values;
+  const domains = useMemo(() => splitDomains(values.domains), [values.domains]);
+  const blocked = useMemo(() => [{ domains, appIds: [] }], [domains]);
   return (
     <EditorScreen
       title={saved?.name ?? 'New Group'}
@@ -54,17 +63,17 @@ export function GroupEditor({ route }: ScreenProps<'GroupEditor'>) {
         <FormField control={form.control} name="name" label="Name" placeholder="News" />
       </Section>
       <DomainsSection
-        domains={values.domains}
+        domains={domains}
         error={errors.domains?.message}
-        onChange={(domains) => set({ domains })}
+        onChange={(changed) => set({ domains: joinDomains(changed) })}
       />
       <AppsSection
         title="Apps"
         footer="While the group is blocked, these apps cannot connect at all."
-        appIds={values.appIds}
-        onChange={(appIds) => set({ appIds })}
+        appIds={appIds}
+        onChange={(changed) => set({ appIds: changed })}
       />
-      <AllowlistNotice groups={[values]} />
+      <AllowlistNotice stopsApps={appIds.length > 0} groups={blocked} />
     </EditorScreen>
   );
 }

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pause from 'lucide-react-native/icons/pause';
+import { useMemo } from 'react';
 import { overlapWith } from '../../../insights/breakage';
 import { nameSome } from '../../../model/quantities';
 import type { Group } from '../../../model/setup';
@@ -36,17 +37,19 @@ export function NotificationsNotice({ missed }: { missed: string }) {
 interface AllowlistNoticeProps {
   /** Whether the rule stops whole apps, whose traffic may go to any domain. */
   stopsApps?: boolean;
-  groups?: readonly Group[];
+  groups?: readonly Pick<Group, 'domains' | 'appIds'>[];
 }
 
 /** Shown when the allowlist keeps open a part of what a rule blocks. */
 export function AllowlistNotice({ stopsApps, groups = [] }: AllowlistNoticeProps) {
   const allowlist = useAppState(({ setup }) => setup.allowlist);
-  if (allowlist.length === 0) return null;
-  const open =
-    stopsApps || groups.some(({ appIds }) => appIds.length > 0)
-      ? allowlist
-      : allowlist.filter(overlapWith(groups.flatMap(({ domains }) => domains)));
+  const open = useMemo(
+    () =>
+      allowlist.length === 0 || stopsApps || groups.some(({ appIds }) => appIds.length > 0)
+        ? allowlist
+        : allowlist.filter(overlapWith(groups.flatMap(({ domains }) => domains))),
+    [allowlist, stopsApps, groups],
+  );
   if (open.length === 0) return null;
   return (
     <Notice
