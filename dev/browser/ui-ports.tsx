@@ -18,10 +18,11 @@ function SafeAreaProvider({ children }: { children: ReactNode }) {
   return <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;
 }
 
-function Switch({ accessibilityLabel, value, disabled, onValueChange }: SwitchProps) {
+function Switch({ accessibilityLabel, value, disabled, trackColor, onValueChange }: SwitchProps) {
   return (
     <input
       className="switch"
+      style={{ color: trackColor?.true }}
       type="checkbox"
       role="switch"
       aria-label={accessibilityLabel}

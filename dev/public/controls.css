@@ -6,6 +6,7 @@
   height: 44px;
   margin: 0;
   border-radius: 22px;
+  color: light-dark(#34c759, #30d158);
   appearance: none;
   cursor: pointer;
 
@@ -37,7 +38,7 @@
   }
 
   &:checked::before {
-    background: light-dark(#34c759, #30d158);
+    background: currentcolor;
   }
 
   &:checked::after {

@@ -21,6 +21,7 @@ export interface SwitchProps {
   accessibilityLabel: string;
   value: boolean;
   disabled?: boolean;
+  trackColor?: { true: string };
   onValueChange(value: boolean): void;
 }
 

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
 import type { Category } from '../model/category';
 import type { Grade } from '../model/grade';
@@ -80,6 +81,22 @@ const dark: Theme = {
   },
 };
 
+/** A black sheet would have no edge against the black screen behind it. */
+const darkElevated: Theme = {
+  dark: true,
+  colors: {
+    ...dark.colors,
+    background: '#1C1C1E',
+    card: '#2C2C2E',
+    raised: '#565659',
+    fill: '#3A3A3C',
+    separator: '#444447',
+    secondary: '#AEAEB4',
+    faint: '#6E6E73',
+  },
+  tones: { ...dark.tones, gray: { ...dark.tones.gray, soft: '#3F3F42' } },
+};
+
 export const CATEGORY_TONES: Record<Category, Tone> = {
   advertising: 'orange',
   analytics: 'indigo',
@@ -100,16 +117,25 @@ export const GRADE_TONES: Record<Grade, Tone> = {
 /** A ground dark enough for white text, in either appearance. */
 export const deepShade = (tone: Tone): string => light.tones[tone].text;
 
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light);
+/** True inside a sheet. */
+export const ElevatedContext = createContext(false);
+
+export function useTheme(): Theme {
+  const isElevated = use(ElevatedContext);
+  if (useColorScheme() !== 'dark') return light;
+  return isElevated ? darkElevated : dark;
+}
 
 /** Makes a hook that gives the style sheet for the current appearance. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(build(light));
-  const darkStyles = StyleSheet.create(build(dark));
+  const sheets = new Map<Theme, Styles>();
   // biome-ignore lint/correctness/noComponentHookFactories: called once per module, never in a render
   return function useStyles() {
-    return useTheme().dark ? darkStyles : lightStyles;
+    const theme = useTheme();
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
   };
 }

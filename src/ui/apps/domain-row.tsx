@@ -78,6 +78,7 @@ export const DomainRow = memo(function DomainRow({ appId, destination }: DomainR
   const flip = useDomainSwitch(appId);
   const toggle = standing && (
     <Toggle
+      blocks
       label={`Block ${standing.host}`}
       value={standing.isBlocked}
       onChange={(isOn) => flip(standing, isOn)}

@@ -12,8 +12,8 @@ const KEYBOARDS = {
   text: {},
   domain: { ...VERBATIM, inputMode: 'url' },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
-  decimal: { inputMode: 'decimal' },
-  integer: { inputMode: 'numeric' },
+  // A number pad has no return key, and gets a Done bar only when one is asked for.
+  decimal: { inputMode: 'decimal', enterKeyHint: 'done' },
 } as const satisfies Record<string, TextInputProps>;
 
 interface FieldProps extends Omit<TextInputProps, 'style'> {

@@ -3,7 +3,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, themedStyles } from '../theme';
+import { ElevatedContext, SPACE, themedStyles } from '../theme';
 import { type Action, HeaderButton } from './button';
 import { useConfirmDiscard } from './leave-guard';
 import { Content } from './screen';
@@ -31,7 +31,15 @@ export function Sheet({ children, ...frame }: SheetProps) {
 }
 
 /** A sheet around content that scrolls by itself. */
-export function SheetFrame({
+export function SheetFrame(props: SheetProps) {
+  return (
+    <ElevatedContext value>
+      <PageSheet {...props} />
+    </ElevatedContext>
+  );
+}
+
+function PageSheet({
   title,
   onClose,
   closeLabel = 'Cancel',

@@ -10,6 +10,17 @@ interface TextProps extends PlainTextProps {
   centered?: boolean;
 }
 
+/** Large styles grow less than small ones, as iOS's own do. */
+const RAMPS: Record<keyof typeof TYPE, PlainTextProps['dynamicTypeRamp']> = {
+  largeTitle: 'largeTitle',
+  title: 'title2',
+  headline: 'headline',
+  body: 'body',
+  subhead: 'subheadline',
+  footnote: 'footnote',
+  caption: 'caption1',
+};
+
 const colorOf = ({ colors, tones }: Theme, color: TextColor) =>
   color === 'text' || color === 'secondary' || color === 'onSolid'
     ? colors[color]
@@ -26,6 +37,7 @@ export function Text({
   const theme = useTheme();
   return (
     <PlainText
+      dynamicTypeRamp={RAMPS[variant]}
       style={[
         styles[variant],
         centered ? styles.centered : styles.leading,

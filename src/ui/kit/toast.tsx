@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { SECOND } from '../../model/time';
@@ -25,6 +25,8 @@ const useToasts = create<{ toast: Toast | null; hosts: string[] }>(() => ({
 const dismiss = () => useToasts.setState({ toast: null });
 
 function show(message: string, options?: Pick<Toast, 'undo'>): void {
+  // The keyboard would cover the toast, and its Undo.
+  Keyboard.dismiss();
   useToasts.setState({ toast: { message, ...options } });
 }
 

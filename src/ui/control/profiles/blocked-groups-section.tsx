@@ -33,6 +33,7 @@ export function BlockedGroupsSection({ groupIds, onChange }: BlockedGroupsSectio
             label={`Block ${group.name}`}
             subtitle={describeGroup(group)}
             badge={isBlocked && !isUnlocked && <PausedChip />}
+            blocks
             value={isBlocked}
             onChange={(turnsOn) => (turnsOn ? ifUnlocked(toggle) : toggle())}
           />

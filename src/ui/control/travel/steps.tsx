@@ -52,6 +52,7 @@ export function AppsStep({ proposal, values: { silencedAppIds }, set }: StepProp
               {...look}
               label={`Silence ${look.title}`}
               subtitle={usage.get(appId)}
+              blocks
               value={silencedAppIds.includes(appId)}
               onChange={() => silence(toggled(silencedAppIds, appId))}
             />
