@@ -30,7 +30,8 @@ export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
   ),
   ...neededFor(
     'Fraud checks when you pay or sign in to a bank',
-    'online-metrix.net iesnare.com siftscience.com forter.com riskified.com ynuf.alipay.com',
+    `online-metrix.net iesnare.com siftscience.com forter.com riskified.com ynuf.alipay.com
+    signifyd.com tongdun.net`,
   ),
   ...neededFor(
     'Notifications',
@@ -40,7 +41,8 @@ export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
     pushio.com batch.com pushwoosh.com wonderpush.com xtremepush.com pushapi.localytics.com
     mobile.useinsider.com api.reproio.com api.mindbox.ru jpush.cn jpush.io jiguang.cn getui.com
     getui.net getui.cn gepush.com igexin.com msg.umengcloud.com msg.umeng.com push.mob.com
-    tpns.tencent.com tpns.sh.tencent.com tpns.sgp.tencent.com`,
+    tpns.tencent.com tpns.sh.tencent.com tpns.sgp.tencent.com xmpush.xiaomi.com accengage.com
+    pushbots.com push.kumulos.com`,
   ),
   ...neededFor('Maps', 'apiinit.amap.com apilocate.amap.com map.qq.com'),
   ...neededFor(
