@@ -1,6 +1,6 @@
 import { CATALOG_VERSION, createClassifier } from '../catalog/classify';
+import { canBecomeNeeded } from '../catalog/needed';
 import { type History, openHistory } from '../history/history';
-import { canBecomeNeeded } from '../insights/needed';
 import type { Setup } from '../model/setup';
 import { browserIdsOf } from '../policy/apps';
 import type { Ports } from './ports';

@@ -1,5 +1,7 @@
+import { lookUp } from './companies';
 import { coveredBy } from './covered-by';
 import { type Words, words } from './data/listing';
+import { isOnTop50 } from './trackers';
 
 export interface NeededDomain {
   domain: string;
@@ -54,6 +56,12 @@ export const KNOWN_TO_BREAK_APPS: readonly NeededDomain[] = [
 ];
 
 export const breaksApps = coveredBy(KNOWN_TO_BREAK_APPS.map(({ domain }) => domain));
+
+/** Retrying must not be a way past the shield for the worst trackers. */
+export function canBecomeNeeded(host: string): boolean {
+  const category = lookUp(host)?.category;
+  return category !== 'advertising' && category !== 'fingerprinting' && !isOnTop50(host);
+}
 
 /** Lockdown and data caps spare a flow whose app or whose host is named here. */
 export const SYSTEM_SERVICES: readonly SystemService[] = [

@@ -1,11 +1,11 @@
-import { lookUp } from '../catalog/companies';
+import { coveredBy } from '../catalog/covered-by';
 import { isFirstParty } from '../catalog/first-party';
 import { breaksApps } from '../catalog/needed';
-import { isOnTop50 } from '../catalog/trackers';
 import type { LearnedState } from '../history/learned';
 import { covers } from '../model/host';
 import type { AppDomain, Setup } from '../model/setup';
 import { browserIdsOf } from '../policy/apps';
+import { notLearnedWithin } from '../policy/learned';
 
 /** Why no list blocks a host for an app. */
 export type NeededKind = 'firstParty' | 'breaksApps' | 'learned';
@@ -19,12 +19,6 @@ export interface NeededFacts {
   findings: { learnedNeeded: readonly AppDomain[] };
 }
 
-/** Retrying must not be a way past the shield for the worst trackers. */
-export function canBecomeNeeded(host: string): boolean {
-  const category = lookUp(host)?.category;
-  return category !== 'advertising' && category !== 'fingerprinting' && !isOnTop50(host);
-}
-
 export function neededKindOf(
   { setup, findings }: NeededFacts,
   appId: string,
@@ -33,10 +27,9 @@ export function neededKindOf(
   if (browserIdsOf(setup).includes(appId)) return null;
   if (isFirstParty(appId, host)) return 'firstParty';
   if (breaksApps(host)) return 'breaksApps';
-  const covering = (pairs: readonly AppDomain[]) =>
-    pairs.flatMap((pair) => (pair.appId === appId && covers(pair.domain, host) ? pair.domain : []));
-  const undone = covering(setup.notNeeded);
-  const isLearned = covering(findings.learnedNeeded).some((domain) => !undone.includes(domain));
+  const isLearned = findings.learnedNeeded
+    .filter((learned) => learned.appId === appId && covers(learned.domain, host))
+    .some((learned) => !coveredBy(notLearnedWithin(setup, learned))(host));
   return isLearned ? 'learned' : null;
 }
 

@@ -111,3 +111,11 @@ test.each([
     expect(dateOfDay(periodStart).toISOString().slice(0, 10)).toBe(start);
   },
 );
+
+test('a learned domain does not free the Top 50 tracker beneath it', () => {
+  const learnedNeeded = [{ appId: CHAT, domain: 'branch.io' }];
+  const rules = rulesOf(parseSetup({ version: 1 }), { learnedNeeded });
+  const flow = { appId: CHAT, at: START, network: NETWORKS[0], exhausted: [] };
+  const ruleFor = (host) => rules.decide(factsUnder(rules, { ...flow, host })).rule;
+  expect(['branch.io', 'cdn.branch.io'].map(ruleFor)).toEqual(['learned', 'list:top50']);
+});

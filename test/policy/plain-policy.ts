@@ -2,7 +2,7 @@
 import { BROWSER_IDS } from '../../src/catalog/apps';
 import { lookUp } from '../../src/catalog/companies';
 import { isFirstParty } from '../../src/catalog/first-party';
-import { breaksApps, SYSTEM_SERVICES } from '../../src/catalog/needed';
+import { breaksApps, canBecomeNeeded, SYSTEM_SERVICES } from '../../src/catalog/needed';
 import { fullList, TOP_50 } from '../../src/catalog/trackers';
 import { COMMUNITY_DOMAINS, OWN_APP } from '../support/compiled';
 
@@ -60,11 +60,17 @@ function isNeeded({ setup, facts, appId, host }) {
   const isBrowser =
     setup.apps.find(({ id }) => id === appId)?.isBrowser ?? BROWSER_IDS.includes(appId);
   const wasUndone = ({ domain }) =>
-    setup.notNeeded.some((undone) => undone.appId === appId && undone.domain === domain);
+    setup.notNeeded.some(
+      (undone) =>
+        undone.appId === appId && isUnder(undone.domain, domain) && isUnder(host, undone.domain),
+    );
   const wasLearned = facts.learnedNeeded.some(
     (learned) => learned.appId === appId && isUnder(host, learned.domain) && !wasUndone(learned),
   );
-  return !isBrowser && (isFirstParty(appId, host) || breaksApps(host) || wasLearned);
+  return (
+    !isBrowser &&
+    (isFirstParty(appId, host) || breaksApps(host) || (wasLearned && canBecomeNeeded(host)))
+  );
 }
 
 function appRule({ setup, facts, appId, host, at }) {

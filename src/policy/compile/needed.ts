@@ -1,15 +1,19 @@
 import { firstPartyGrants } from '../../catalog/first-party';
 import { KNOWN_TO_BREAK_APPS } from '../../catalog/needed';
-import type { AllowRow, BlockRow, VerdictRow } from '../../filter/snapshot';
-import type { AppDomain, Setup } from '../../model/setup';
+import type { AllowRow, BlockRow, Conditions, VerdictRow } from '../../filter/snapshot';
+import type { Setup } from '../../model/setup';
 import { browserIdsOf } from '../apps';
+import { notLearnedWithin } from '../learned';
 import { ruleId } from '../rule-id';
 import type { CompileFacts } from './facts';
 import { allow, skip } from './rows';
 
+const hostsBut = (hosts: string[], except: string[]): Conditions =>
+  except.length > 0 ? { hosts, unless: [{ hosts: except }] } : { hosts };
+
 function firstPartyRows(): AllowRow[] {
   const granted = firstPartyGrants().flatMap(({ appIds, appDomains, domains, except }) => {
-    const hosts = { hosts: domains, ...(except.length > 0 && { unless: [{ hosts: except }] }) };
+    const hosts = hostsBut(domains, except);
     return [
       ...(appIds.length > 0 ? [{ ...hosts, apps: appIds }] : []),
       ...(appDomains.length > 0 ? [{ ...hosts, appDomains }] : []),
@@ -20,13 +24,11 @@ function firstPartyRows(): AllowRow[] {
   );
 }
 
-function learnedRows({ notNeeded }: Setup, { learnedNeeded }: CompileFacts): AllowRow[] {
-  const keyOf = ({ appId, domain }: AppDomain) => `${domain} ${appId}`;
-  const undone = new Set(notNeeded.map(keyOf));
-  return learnedNeeded
-    .filter((learned) => !undone.has(keyOf(learned)))
-    .map(({ appId, domain }) => allow({ apps: [appId], hosts: [domain] }, ruleId('learned')));
-}
+const learnedRows = (setup: Setup, { learnedNeeded }: CompileFacts): AllowRow[] =>
+  learnedNeeded.map((learned) => {
+    const hosts = hostsBut([learned.domain], notLearnedWithin(setup, learned));
+    return allow({ ...hosts, apps: [learned.appId] }, ruleId('learned'));
+  });
 
 /** The three kinds of needed domain. They hold for all apps but browsers. */
 export const neededRows = (setup: Setup, facts: CompileFacts): AllowRow[] => [
