@@ -1,6 +1,6 @@
 import { spelledDomain } from '../model/app-id';
 import { covers, domainsCovering, isPublicSuffix } from '../model/host';
-import { type CatalogEntry, entriesOf, entriesUnder, lookUp } from './companies';
+import { allEntries, type CatalogEntry, entriesOf, entriesUnder, lookUp } from './companies';
 import { coveredBy } from './covered-by';
 import { indexBy } from './index-by';
 import { knownApps } from './known-apps';
@@ -24,6 +24,9 @@ interface OwnedApp {
   domain: string;
 }
 
+/** Strangers' apps keep the id of the template that they began as. */
+const IN_TEMPLATE_IDS = ['unity.com'];
+
 /** The entries' domains, without those that another of them covers. */
 function outermost(entries: CatalogEntry[]): string[] {
   const domains = new Set(entries.map((entry) => entry.domain));
@@ -37,13 +40,21 @@ const ownerOf = (domain: string | null) => (domain && lookUp(domain)?.company.id
 const servesOwnApps = ({ domain, category, hosting }: CatalogEntry) =>
   !hosting && category !== 'advertising' && category !== 'fingerprinting' && !isOnTop50(domain);
 
-function companyGrant(companyId: string, apps: OwnedApp[]): FirstPartyGrant {
+/** Whether an app whose id spells this domain can be taken for the company's, as with `shopify.com`. */
+const namesCompany = ({ domain, company }: CatalogEntry) =>
+  domain === `${company.id}.com` && !IN_TEMPLATE_IDS.includes(domain);
+
+function companyGrant(companyId: string, apps: OwnedApp[] = []): FirstPartyGrant {
   const isGranted = (entry: CatalogEntry) => entry.company.id === companyId && servesOwnApps(entry);
   const domains = outermost(entriesOf(companyId).filter(isGranted));
   const spellsCompany = (app: OwnedApp) => ownerOf(app.spelled) === companyId;
+  const spelled = apps.filter(spellsCompany).flatMap((app) => app.spelled ?? []);
+  const named = entriesOf(companyId)
+    .filter(namesCompany)
+    .map((entry) => entry.domain);
   return {
     appIds: apps.filter((app) => !spellsCompany(app)).map((app) => app.id),
-    appDomains: [...new Set(apps.filter(spellsCompany).flatMap((app) => app.spelled ?? []))],
+    appDomains: [...new Set([...spelled, ...named])],
     domains,
     except: outermost(domains.flatMap(entriesUnder).filter((entry) => !isGranted(entry))),
   };
@@ -66,8 +77,8 @@ const addsToSpelledDomain = ({ appIds, appDomains, domains }: FirstPartyGrant) =
   domains.some((domain) => appIds.length > 0 || appDomains.some((own) => !covers(own, domain)));
 
 /**
- * What is first-party beyond the domain that an app's id spells. Only a known app ties an id's
- * domain to a company, since strangers' games keep template ids such as `com.unity3d.…`.
+ * What is first-party beyond the domain that an app's id spells. Only a known app or the company's
+ * own name ties an id's domain to a company, since strangers use ids such as `com.gmail.…`.
  */
 export const firstPartyGrants = lazy((): FirstPartyGrant[] => {
   const apps = knownApps().flatMap((app): OwnedApp[] => {
@@ -79,8 +90,12 @@ export const firstPartyGrants = lazy((): FirstPartyGrant[] => {
   const byDomain = indexBy(apps, ({ domain, spelled }) =>
     domain === spelled || isWhollyGranted(domain) ? [] : [domain],
   );
+  const named = allEntries()
+    .filter(namesCompany)
+    .map(({ company }) => company.id);
+  const companyIds = new Set([...byCompany.keys(), ...named]);
   return [
-    ...[...byCompany].map(([companyId, itsApps]) => companyGrant(companyId, itsApps)),
+    ...[...companyIds].map((companyId) => companyGrant(companyId, byCompany.get(companyId))),
     ...[...byDomain].map(([domain, itsApps]) => domainGrant(domain, itsApps)),
   ].filter(addsToSpelledDomain);
 });

@@ -24,6 +24,11 @@ test.each([
   ['com.google.Maps', 'firebaselogging-pa.googleapis.com', false],
   ['com.google.Maps', 'someone.appspot.com', false],
   ['com.amazon.Amazon', 'd111111abcdef8.cloudfront.net', false],
+  ['com.shopify.NotInTheCatalog', 'monorail-edge.shopifysvc.com', true],
+  ['com.oracle.NotInTheCatalog', 'dc.oracleinfinity.io', true],
+  ['com.oracle.NotInTheCatalog', 'bluekai.com', false],
+  ['com.gmail.someone.game', 'beacons.gvt2.com', false],
+  ['com.unity.template.mobile', 'cdp.cloud.unity3d.com', false],
   ['com.unity3d.SomeonesGame', 'services.api.unity.com', false],
 ])('to %s, %s is first-party: %s', (appId, host, expected) => {
   expect(isFirstParty(appId, host)).toBe(expected);
