@@ -21,8 +21,9 @@ function parseAttempt(text: string, networks: readonly Network[]): TimedConnecti
   const [bytesIn, bytesOut] = [line.bytesIn ?? 0, line.bytesOut ?? 0];
   const startedAt = parseTime(line.startedAt);
   const path = networkId == null ? UNKNOWN_WIFI : networks.find(({ id }) => id === networkId);
-  if (!isName(appId, MAX_APP_ID_LENGTH)) return 'appId is missing or unusable';
-  if (startedAt === null) return 'startedAt is not an ISO 8601 time';
+  if (!isName(appId, MAX_APP_ID_LENGTH) || appId.trim() === '')
+    return 'appId is missing or unusable';
+  if (startedAt === null) return 'startedAt is not a time such as 2027-03-01T12:00:00Z';
   if (!isOptionalText(domain) || !isOptionalText(ip)) return 'domain and ip must be text';
   if (!isCount(bytesIn, MAX_BYTES) || !isCount(bytesOut, MAX_BYTES)) {
     return 'bytesIn and bytesOut must be whole numbers from 0 to 10 TB';

@@ -1,5 +1,6 @@
 import type { PickedFile } from '../model/picked-file';
 import { decodeText } from '../model/text';
+import { DAY } from '../model/time';
 
 export const MAX_LINE_LENGTH = 16_384;
 /** About 500 lines: what a phone parses and books without a visible pause. */
@@ -12,6 +13,7 @@ const OVERLONG_LINE = '?';
 // Control characters and halves of surrogate pairs would not come back from SQLite as they went in.
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
 const ISO_DATE = /^\d{4}-\d\d-\d\dT/;
+const SHORTEST_MONTH = 28;
 
 export type JsonRecord = Record<string, unknown>;
 
@@ -76,8 +78,16 @@ export const isName = (value: unknown, maxLength: number): value is string =>
 export const isCount = (value: unknown, max: number): value is number =>
   typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= max;
 
-/** An ISO 8601 time as milliseconds since 1970. */
+/** `Date.parse` would read 30 February as a day in March. */
+function startsWithRealDate(text: string): boolean {
+  if (!ISO_DATE.test(text)) return false;
+  const day = Number(text.slice(8, 10));
+  return day <= SHORTEST_MONTH || new Date(text.slice(0, 10)).getUTCDate() === day;
+}
+
+/** An ISO 8601 time as milliseconds since 1970. Null if it is still 1969 in some time zone. */
 export function parseTime(value: unknown): number | null {
-  const time = typeof value === 'string' && ISO_DATE.test(value) ? Date.parse(value) : Number.NaN;
-  return time >= 0 ? time : null;
+  const time =
+    typeof value === 'string' && startsWithRealDate(value) ? Date.parse(value) : Number.NaN;
+  return time >= DAY ? time : null;
 }
