@@ -1,8 +1,10 @@
 import { READY_MADE_GROUPS } from '../catalog/services';
+import { normaliseAppId } from '../model/app-id';
 import { InputError, parseInput } from '../model/errors';
 import { UNNAMED_NETWORKS } from '../model/network';
 import {
   DEFAULT_PROFILE_ID,
+  type Limit,
   type Network,
   profileSchema,
   type Setup,
@@ -26,6 +28,12 @@ const withMissing = <Item extends { id: string }>(builtIn: Item[], items: Item[]
   ...builtIn.filter(({ id }) => !items.some((item) => item.id === id)),
   ...items,
 ];
+
+/** The schema cannot tell that a limit's target is an app, whose id has one spelling in rules. */
+const withNormalisedApp = (limit: Limit): Limit =>
+  limit.scope === 'app' && limit.targetId
+    ? { ...limit, targetId: normaliseAppId(limit.targetId.trim()) }
+    : limit;
 
 function refuseRepeats(field: keyof Setup, keys: string[]): void {
   const seen = new Set<string>();
@@ -87,6 +95,7 @@ export function parseSetup(value: unknown): Setup {
     groups: namesGroups ? parsed.groups : [...READY_MADE_GROUPS],
     profiles: withMissing(BUILT_IN_PROFILES, parsed.profiles),
     networks: withMissing([CELLULAR], parsed.networks),
+    limits: parsed.limits.map(withNormalisedApp),
   };
   checkRepeats(setup);
   checkReferences(setup);

@@ -35,3 +35,8 @@ test('undoing a deletion puts the record back in its place, and keeps later edit
   expect(undone.domainBlocks.map(({ domain }) => domain)).toEqual(['a.com', 'b.com', 'd.com']);
   expect(undone.allowlist).toEqual(['e.com']);
 });
+
+test('a limit names its app as the filter does, without the team prefix', () => {
+  const limits = [{ ...cap, scope: 'app', targetId: 'ABCDE12345.com.example.chat' }];
+  expect(parseSetup({ version: 1, limits }).limits[0].targetId).toBe('com.example.chat');
+});
