@@ -1,3 +1,4 @@
+import { nameSome } from '../../model/quantities';
 import { appSettingsOf } from '../../policy/apps';
 import { changeApp } from '../../policy/edits/apps';
 import { Toggle } from '../kit/toggle';
@@ -11,12 +12,14 @@ export const useHasInternet = (appId: string): boolean =>
 export function InternetToggle({ appId }: { appId: string }) {
   const edit = useEdit();
   const name = useAppName(appId);
+  const allowed = useAppState(({ setup }) => nameSome(setup.allowlist));
+  const exception = allowed && ` Your allowlist keeps ${allowed} open.`;
   const turn = (isOn: boolean) =>
     edit(
       changeApp(appId, { internetBlocked: !isOn }),
       isOn
         ? `Internet is on for ${name}`
-        : `Internet is off for ${name}. Open connections will finish.`,
+        : `Internet is off for ${name}. Open connections will finish.${exception}`,
     );
   return <Toggle label={`Internet for ${name}`} value={useHasInternet(appId)} onChange={turn} />;
 }
