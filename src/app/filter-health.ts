@@ -16,6 +16,9 @@ export type FilterHealth =
   | { kind: 'running' }
   | { kind: 'failed'; error: string };
 
+export const canFilter = ({ health }: { health: FilterHealth }): boolean =>
+  health.kind !== 'unsupported';
+
 const heartbeatAge = (app: App, state: FilterState | null) =>
   Math.abs(app.ports.clock.now() - (state?.heartbeatAt ?? 0));
 

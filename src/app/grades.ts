@@ -8,6 +8,7 @@ import { appNameOf, browserIdsOf } from '../policy/apps';
 import { hasPaidFeatures } from '../policy/tiers';
 import type { App } from './app';
 import { decisionUnder } from './decisions';
+import { canFilter } from './filter-health';
 import type { AppState } from './state';
 
 export interface GradedApp extends Omit<AppTotal, 'appId'> {
@@ -30,8 +31,6 @@ const trackersToGrade = ({ setup }: AppState, appId: string, all: Map<string, Tr
   gradedTrackers(all.get(appId) ?? [], browserIdsOf(setup).includes(appId));
 
 /** On a phone that cannot filter, no rule ever blocks anything, so none earns an app points. */
-export const canFilter = ({ health }: AppState): boolean => health.kind !== 'unsupported';
-
 const standingGrading = (state: AppState, appId: string, trackers: TrackerHost[]) =>
   gradingOf(
     trackers,

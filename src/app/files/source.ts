@@ -2,14 +2,12 @@ import { z } from 'zod';
 import { listReports } from '../../history/reports/reports';
 import { LIVE, type Source } from '../../history/scope';
 import type { App } from '../app';
-import type { AppState } from '../state';
+import { canFilter } from '../filter-health';
 import { storedRecord } from '../stored-record';
 
 const sourceSchema = z.object({ version: z.literal(1), source: z.int().default(LIVE) });
 
 export const sourceRecord = storedRecord('source', sourceSchema.parse);
-
-export const canHaveLiveTraffic = ({ health }: AppState): boolean => health.kind !== 'unsupported';
 
 /** Chooses what the screens show, also after a restart. */
 export function showSource(app: App, source: Source): void {
@@ -21,7 +19,7 @@ export function showSource(app: App, source: Source): void {
 /** Leaves a report that is gone. A phone that cannot filter shows its newest report. */
 export async function followSource(app: App): Promise<void> {
   const { source } = app.state;
-  const prefersLive = canHaveLiveTraffic(app.state);
+  const prefersLive = canFilter(app.state);
   if (source === LIVE && prefersLive) return;
   const reports = await listReports(await app.history());
   if (source !== app.state.source || reports.some(({ id }) => id === source)) return;

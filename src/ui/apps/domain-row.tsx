@@ -99,7 +99,7 @@ export const DomainRow = memo(function DomainRow({ appId, destination }: DomainR
           {pageOnly && <Chip label="From a page you opened" />}
         </Inline>
       </Row>
-      {standing && <NeededAdvice appId={appId} standing={standing} />}
+      {standing?.needed && <NeededAdvice appId={appId} standing={standing} />}
     </>
   );
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { canFilter, type GradeReport } from '../../app/grades';
+import { canFilter } from '../../app/filter-health';
+import type { GradeReport } from '../../app/grades';
 import { FULL_SCORE, type Grading, PENALTIES } from '../../insights/grade';
 import { TRACKER_CATEGORIES } from '../../model/category';
 import { GradeBadge } from '../kit/avatar';

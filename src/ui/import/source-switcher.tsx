@@ -2,7 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
-import { canHaveLiveTraffic, showSource } from '../../app/files/source';
+import { showSource } from '../../app/files/source';
+import { canFilter } from '../../app/filter-health';
 import { LIVE, type Source } from '../../history/scope';
 import { MenuPill } from '../activity/menu-pill';
 import { Row } from '../kit/row';
@@ -32,7 +33,7 @@ function SourceSheet({ onClose }: { onClose(): void }) {
   const stack = useStack();
   const attempt = useAttempt();
   const shown = useAppState(({ source }) => source);
-  const offersLive = useAppState(canHaveLiveTraffic);
+  const offersLive = useAppState(canFilter);
   const { data: reports = [] } = useReports();
   const choiceOf = (source: Source) => ({
     checked: source === shown,
