@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { canFilter } from '../../app/filter-health';
 import { type HostStanding, standingOf } from '../../app/monitor/app-detail';
 import { protectionOf } from '../../app/monitor/protection';
 import { destinationLabel } from '../../history/destination';
@@ -76,11 +77,13 @@ export const DomainRow = memo(function DomainRow({ appId, destination }: DomainR
   const { companyId, category, contacts, bytes, blocked, pageOnly } = destination;
   const standing = useAppState((state) => standingOf(state, appId, destination));
   const flip = useDomainSwitch(appId);
+  const canBlock = useAppState(canFilter);
   const toggle = standing && (
     <Toggle
       blocks
       label={`Block ${standing.host}`}
       value={standing.isBlocked}
+      disabled={!canBlock}
       onChange={(isOn) => flip(standing, isOn)}
     />
   );

@@ -1,3 +1,4 @@
+import { canFilter } from '../../app/filter-health';
 import { nameSome } from '../../model/quantities';
 import { appSettingsOf } from '../../policy/apps';
 import { changeApp } from '../../policy/edits/apps';
@@ -14,6 +15,8 @@ export function InternetToggle({ appId }: { appId: string }) {
   const name = useAppName(appId);
   const allowed = useAppState(({ setup }) => nameSome(setup.allowlist));
   const exception = allowed && ` Your allowlist keeps ${allowed} open.`;
+  const canBlock = useAppState(canFilter);
+  const hasInternet = useHasInternet(appId);
   const turn = (isOn: boolean) =>
     edit(
       changeApp(appId, { internetBlocked: !isOn }),
@@ -21,5 +24,12 @@ export function InternetToggle({ appId }: { appId: string }) {
         ? `Internet is on for ${name}`
         : `Internet is off for ${name}. Open connections will finish.${exception}`,
     );
-  return <Toggle label={`Internet for ${name}`} value={useHasInternet(appId)} onChange={turn} />;
+  return (
+    <Toggle
+      label={`Internet for ${name}`}
+      value={hasInternet}
+      onChange={turn}
+      disabled={!canBlock}
+    />
+  );
 }

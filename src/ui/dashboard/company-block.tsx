@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useMemo } from 'react';
+import { canFilter } from '../../app/filter-health';
 import { exceptionsTo, neededHostsOf } from '../../app/monitor/company-block';
 import { nameSome } from '../../model/quantities';
 import { appNameOf } from '../../policy/apps';
@@ -20,6 +21,7 @@ export const useCompanyBlock = (companyId: string) =>
 
 function BlockAllButton({ companyId }: CompanyProps) {
   const app = useApp();
+  const canBlock = useAppState(canFilter);
   const attempt = useAttempt();
   const confirm = useConfirm();
   const edit = useEdit();
@@ -46,6 +48,7 @@ function BlockAllButton({ companyId }: CompanyProps) {
       icon={Ban}
       variant="tinted"
       destructive
+      disabled={!canBlock}
       onPress={() => attempt(blockAll)}
     />
   );
