@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import * as iap from 'expo-iap';
 import { createElement } from 'react';
-import { Alert, Linking, Switch } from 'react-native';
+import { Alert, Linking, Switch, useWindowDimensions } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { netFilter } from './modules/net-filter/net-filter';
@@ -69,6 +69,7 @@ const ui: UiPorts = {
   TimePicker,
   Switch: (props) => createElement(Switch, props),
   SafeAreaProvider,
+  useTextScale: () => useWindowDimensions().fontScale,
   alert: Alert.alert,
 };
 

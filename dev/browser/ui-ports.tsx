@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { SwitchProps, TimePickerProps, UiPorts } from '../../src/ui/ports';
 import { alert } from './alert';
 import { ChartFrame } from './chart-frame';
+import { useDeviceOptions } from './device-context';
 import { StackHeader } from './stack-header';
 
 /** From this width frame.css draws a phone, with a status bar and a home indicator. */
@@ -52,6 +53,7 @@ export const browserUi: UiPorts = {
   TimePicker,
   Switch,
   SafeAreaProvider,
+  useTextScale: () => useDeviceOptions().textScale,
   alert,
   stackOptions: {
     header: (props) => <StackHeader {...props} />,

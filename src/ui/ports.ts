@@ -37,6 +37,8 @@ export interface UiPorts {
   TimePicker: ComponentType<TimePickerProps>;
   Switch: ComponentType<SwitchProps>;
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
+  /** The text size that the user has chosen, beside the default. */
+  useTextScale(): number;
   alert(title: string, message: string | undefined, buttons: AlertButton[]): void;
   /** Laid over the options of every stack screen. */
   stackOptions?: NativeStackNavigationOptions;

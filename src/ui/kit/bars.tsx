@@ -86,7 +86,7 @@ export function Legend({
           <Text variant="footnote" numberOfLines={1} style={styles.name}>
             {label}
           </Text>
-          <Text variant="footnote" color="secondary">
+          <Text variant="footnote" color="secondary" style={styles.amount}>
             {format(value)}
           </Text>
         </View>
@@ -110,4 +110,5 @@ const useStyles = themedStyles(({ colors }) => ({
   stackedLegend: { gap: 5 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   name: { flexGrow: 1, flexShrink: 1 },
+  amount: { flexShrink: 0 },
 }));

@@ -68,7 +68,13 @@ export function SmallButton({
   const backgroundColor = useTheme().tones[tone].soft;
   return (
     <Touchable aria-label={spokenLabel} onPress={() => onPress()} disabled={disabled}>
-      <Text variant="subhead" color={tone} bold style={[styles.capsule, { backgroundColor }]}>
+      <Text
+        variant="subhead"
+        color={tone}
+        bold
+        maxFontSizeMultiplier={1.3}
+        style={[styles.capsule, { backgroundColor }]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { BLOCK_GAP, SPACE } from '../theme';
 import { KEYBOARD_SAFE_SCROLLING } from './screen-chrome';
@@ -45,8 +45,13 @@ const cellsOf = <Item,>(sections: readonly ListSection<Item>[]): Cell<Item>[] =>
 // Rankings reorder as traffic arrives, and the list must not chase a row that moves.
 const KEEP_OFFSET = { disabled: true };
 
+export type GroupedListRef<Item> = FlashListRef<Cell<Item>>;
+
 type GroupedListProps<Item> = ListProps<Item> &
-  Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & { paddingTop?: number };
+  Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & {
+    paddingTop?: number;
+    ref?: Ref<GroupedListRef<Item>>;
+  };
 
 /** Inset grouped rows, of which only those in view are mounted. */
 export function GroupedList<Item>({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 
 interface HeadlineProps {
@@ -12,10 +13,11 @@ interface HeadlineProps {
 }
 
 export function Headline({ title, detail, leading }: HeadlineProps) {
+  const isBeside = !useIsLargeText();
   return (
-    <View style={styles.headline}>
+    <View style={[styles.headline, isBeside && styles.beside]}>
       {leading}
-      <View style={styles.words}>
+      <View style={[styles.words, isBeside && styles.rest]}>
         <Text variant="title">{title}</Text>
         {detail ? (
           <Text variant="subhead" color="secondary">
@@ -29,10 +31,10 @@ export function Headline({ title, detail, leading }: HeadlineProps) {
 
 const styles = StyleSheet.create({
   headline: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.lg,
     paddingHorizontal: SPACE.xs,
   },
-  words: { flex: 1, gap: SPACE.xs },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  words: { gap: SPACE.xs },
+  rest: { flex: 1 },
 });

@@ -1,4 +1,6 @@
-import { GroupedList, type ListProps } from './grouped-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { GroupedList, type GroupedListRef, type ListProps } from './grouped-list';
 import { type ChromeProps, useScreenChrome } from './screen-chrome';
 
 /** A screen of the navigator for a list that can be long. */
@@ -9,8 +11,11 @@ export function ListScreen<Item>({
   ...list
 }: Omit<ChromeProps, 'besideTitle'> & ListProps<Item>) {
   const { top, scrollProps, paddingTop } = useScreenChrome({ title, actions });
+  const view = useRef<GroupedListRef<Item>>(null);
+  useScrollToTop(view);
   return (
     <GroupedList
+      ref={view}
       {...list}
       {...scrollProps}
       paddingTop={paddingTop}

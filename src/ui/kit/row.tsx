@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACE, type Tone, themedStyles, useTheme } from '../theme';
 import { IconTile } from './avatar';
+import { useIsLargeText } from './large-text';
 import { Text, type TextColor } from './text';
 
 export interface RowProps {
@@ -36,6 +37,8 @@ export interface RowProps {
   disabled?: boolean;
 }
 
+const HIGHLIGHT_DELAY = 80;
+
 const TITLE_COLORS = { link: 'text', action: 'blue', destructive: 'red' } as const satisfies Record<
   string,
   TextColor
@@ -44,6 +47,7 @@ const TITLE_COLORS = { link: 'text', action: 'blue', destructive: 'red' } as con
 export function Row(props: RowProps) {
   const { icon, tone, accessory, onPress, checked, multiple, disabled } = props;
   const styles = useStyles();
+  const isLarge = useIsLargeText();
   const [pressed, setPressed] = useState(false);
   const leading = icon ? <IconTile icon={icon} tone={tone} /> : props.leading;
   const choiceRole = multiple ? 'checkbox' : 'radio';
@@ -52,7 +56,7 @@ export function Row(props: RowProps) {
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={[styles.ruled, styles.body, Boolean(accessory) && styles.beforeAccessory]}>
         <RowWords {...props} />
-        {props.badge && <View>{props.badge}</View>}
+        {props.badge && !isLarge && <View>{props.badge}</View>}
         <RowMark {...props} />
       </View>
     </>
@@ -64,6 +68,8 @@ export function Row(props: RowProps) {
           role={checked === undefined ? 'button' : choiceRole}
           aria-checked={checked}
           disabled={disabled}
+          // Otherwise every scroll starts by lighting up the row under the finger.
+          unstable_pressDelay={HIGHLIGHT_DELAY}
           onPress={() => onPress()}
           onPressIn={() => setPressed(true)}
           onPressOut={() => setPressed(false)}
@@ -81,16 +87,20 @@ export function Row(props: RowProps) {
   );
 }
 
-function RowWords({ title, dense, subtitle, value, kind = 'link', disabled, children }: RowProps) {
+function RowWords(props: RowProps) {
+  const { title, dense, subtitle, value, badge, kind = 'link', disabled, children } = props;
   const styles = useStyles();
+  const isLarge = useIsLargeText();
   return (
     <View style={styles.words}>
       <View style={styles.line}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isLarge && styles.wholeLine]}>
           <Text
             variant={dense ? 'subhead' : 'body'}
             color={disabled ? 'secondary' : TITLE_COLORS[kind]}
-            numberOfLines={3}
+            numberOfLines={isLarge ? undefined : 3}
+            // The end of a host name says whose it is.
+            ellipsizeMode={dense ? 'head' : 'tail'}
           >
             {title}
           </Text>
@@ -107,6 +117,7 @@ function RowWords({ title, dense, subtitle, value, kind = 'link', disabled, chil
         ) : null}
       </View>
       {children}
+      {isLarge && badge}
     </View>
   );
 }
@@ -147,6 +158,7 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 1 },
+  wholeLine: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   check: { width: 20 },
   chevron: { marginHorizontal: -SPACE.xs },

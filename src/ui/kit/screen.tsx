@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, type Ref, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BLOCK_GAP, SPACE, themedStyles } from '../theme';
 import { type ChromeProps, KEYBOARD_SAFE_SCROLLING, useScreenChrome } from './screen-chrome';
 
 /** A scrolling column of sections. */
-export function Content({ contentContainerStyle, ...rest }: ScrollViewProps) {
+export function Content({
+  contentContainerStyle,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -20,8 +24,10 @@ export function Content({ contentContainerStyle, ...rest }: ScrollViewProps) {
 /** A screen of the navigator. It spaces its children. */
 export function Screen({ children, ...chrome }: ChromeProps & { children?: ReactNode }) {
   const { top, scrollProps, paddingTop } = useScreenChrome(chrome);
+  const view = useRef<ScrollView>(null);
+  useScrollToTop(view);
   return (
-    <Content {...scrollProps} contentContainerStyle={{ paddingTop }}>
+    <Content ref={view} {...scrollProps} contentContainerStyle={{ paddingTop }}>
       {top}
       {children}
     </Content>

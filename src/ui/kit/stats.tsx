@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone, themedStyles, useTheme } from '../theme';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -30,6 +31,7 @@ export function StatTile({
 }: StatTileProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const style = [styles.tile, useIsLargeText() && styles.wide];
   const content = (
     <>
       <View style={styles.heading}>
@@ -50,7 +52,7 @@ export function StatTile({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.tile}>
+    <Touchable onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   ) : (
@@ -58,7 +60,7 @@ export function StatTile({
       accessible
       role="group"
       aria-label={[label, value, detail].filter(Boolean).join(', ')}
-      style={styles.tile}
+      style={style}
     >
       {content}
     </View>
@@ -77,6 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderCurve: 'continuous',
     backgroundColor: colors.card,
   },
+  wide: { flexBasis: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 5, marginBottom: SPACE.sm },
   label: { flex: 1 },
 }));

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { IconTile } from '../../kit/avatar';
+import { useIsLargeText } from '../../kit/large-text';
 import { Text } from '../../kit/text';
 import { deepShade, RADIUS, SPACE, themedStyles } from '../../theme';
 import { type ShownProfile, useProfiles } from './use-profiles';
@@ -8,6 +9,7 @@ const MOST_TILES = 4;
 
 function Tile({ name, look, isActive, isPaused, activate }: ShownProfile) {
   const styles = useStyles();
+  const isLarge = useIsLargeText();
   const offer = isPaused ? 'Paused' : 'Activate';
   return (
     <Pressable
@@ -17,6 +19,7 @@ function Tile({ name, look, isActive, isPaused, activate }: ShownProfile) {
       onPress={() => isActive || activate()}
       style={({ pressed }) => [
         styles.tile,
+        isLarge && styles.wide,
         isActive && { backgroundColor: deepShade(look.tone) },
         pressed && styles.pressed,
       ]}
@@ -27,7 +30,7 @@ function Tile({ name, look, isActive, isPaused, activate }: ShownProfile) {
           {name}
         </Text>
         <Text variant="footnote" color={isActive ? 'onSolid' : 'secondary'}>
-          {isActive ? 'On' : offer}
+          {isActive ? 'Active' : offer}
         </Text>
       </View>
     </Pressable>
@@ -66,6 +69,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderCurve: 'continuous',
     backgroundColor: colors.card,
   },
+  wide: { width: '100%' },
   pressed: { opacity: 0.6 },
   words: { flex: 1 },
 }));
