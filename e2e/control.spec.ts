@@ -108,7 +108,7 @@ test('a lockdown profile is activated by hand, then for hotspots, and deleted', 
   expect(await plays()).toBe(true);
 
   await open('Networks');
-  await pick('All hotspots', 'Tethered');
+  await pick('All Hotspots', 'Tethered');
   await tap('Wi-Fi, name unknown');
   await page.getByRole('switch', { name: 'Treat as hotspot' }).click();
   expect(await plays()).toBe(false);
@@ -179,7 +179,7 @@ test('the travel setup holds from network to network, and is turned off in one a
   await phone.join('cellular');
   await phone.reaches('game.example', { appId: GAME, bytesIn: 40 * MB });
   await phone.reaches('chat.example', { bytesIn: MB });
-  await open('Travel setup');
+  await open('Travel Setup');
   await expect(page.getByRole('switch', { name: /Silence .*Game/ })).toBeChecked();
   await tap('Continue');
   await textbox(page, 'Cap').fill('50');

@@ -102,7 +102,7 @@ test('a phone that cannot filter is told what Pro cannot do there', async ({
   await onboard();
   await phone.set({ permission: 'unsupported' });
   await front.getByRole('button', { name: /^Trial/ }).click();
-  await expect(front.getByText('Most of Pro cannot work on this phone')).toBeVisible();
+  await expect(front.getByText('Most of Pro cannot work on this iPhone')).toBeVisible();
   await expect(front.getByRole('group', { name: 'Schedules' })).toContainText('Needs the filter');
   await expect(front.getByRole('group', { name: 'Privacy grades' })).not.toContainText('Needs');
 });

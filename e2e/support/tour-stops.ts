@@ -24,10 +24,10 @@ const sheet = (button, title = button): Stop => ({
 });
 
 const SETTINGS = row('Settings', 'Settings', [
-  screen('Retention', 'Keep history', 'Keep History'),
+  row('Retention', 'Keep History'),
   screen('ImportReport', 'App Privacy Reports', 'Import Report'),
-  screen('Backup', 'Back up', 'Backup', [sheet('Undo the last restore', 'Restore')]),
-  screen('Feedback', 'Send feedback', 'Feedback'),
+  screen('Backup', 'Back Up', 'Backup', [sheet('Undo the last restore', 'Restore')]),
+  screen('Feedback', 'Send Feedback', 'Feedback'),
   row('Privacy', 'Privacy'),
   row('Licences', 'Licences', [screen('Licence', /DB-IP/, 'Licence')]),
 ]);
@@ -37,7 +37,7 @@ export const tabsFor = ({ name, host }): Stop[] => [
   tab('Dashboard', [
     sheet('Source'),
     screen('Upgrade', /\d h\b/, 'Upgrade'),
-    screen('News', /^Show \d+ apps/, 'New this week'),
+    screen('News', /^Show \d+ apps/, 'New Trackers'),
     screen('Companies', 'Show all', 'Companies', [row('CompanyDetail', 'Google')]),
     row('Activity', 'Activity', [
       sheet(host, 'Connection'),
@@ -54,7 +54,7 @@ export const tabsFor = ({ name, host }): Stop[] => [
       screen('Repair', 'This app isn’t working', 'Fix'),
     ]),
   ]),
-  tab('Map', [row('Place', 'United States'), sheet('Home country')]),
+  tab('Map', [row('Place', 'United States'), sheet('Home Country')]),
   tab('Shield', [
     row('DomainBlocks', 'Domain Blocks', [sheet('Add', 'Block a Domain')]),
     row('Allowlist', 'Allowlist', [sheet('Add', 'Allow a Domain')]),
@@ -75,13 +75,13 @@ export const tabsFor = ({ name, host }): Stop[] => [
     row('Limits', 'Limits', [
       screen('LimitEditor', name, 'Limit', [
         sheet('App ', 'App'),
-        sheet('Billing day'),
-        sheet('Applies in'),
+        sheet('Billing Day'),
+        sheet('Applies In'),
       ]),
     ]),
     row('Networks', 'Networks', [
       sheet('Add Wi-Fi network', 'Add Wi-Fi Network'),
-      sheet('All hotspots'),
+      sheet('All Hotspots'),
       row('NetworkDetail', name, [sheet('Profile'), sheet('Rename', 'Rename Network')]),
     ]),
     row('Schedules', 'Schedules', [

@@ -9,6 +9,12 @@ export const profileNameOf = (setup: Setup, id: string): string =>
 export const appIdsWith = ({ appPolicy }: Profile, policy: 'allow' | 'deny'): string[] =>
   Object.keys(appPolicy).filter((appId) => appPolicy[appId] === policy);
 
+export const blocksNothing = (setup: Setup, profile: Profile): boolean =>
+  !profile.lockdown &&
+  appIdsWith(profile, 'deny').length === 0 &&
+  profile.blockedGroupIds.length === 0 &&
+  usesOfProfile(setup, profile.id).limits.length === 0;
+
 /** All that names the profile. */
 export const usesOfProfile = (setup: Setup, id: string) => ({
   networks: setup.networks.filter(({ profileId }) => profileId === id),

@@ -1,4 +1,5 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
+import SearchCheck from 'lucide-react-native/icons/search-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
@@ -34,7 +35,7 @@ function Summary({ isHeld }: { isHeld: boolean }) {
   );
   const pace = isHeld
     ? 'The list is held. Filtering goes on.'
-    : 'Live. It holds still once you scroll.';
+    : 'The list is live, and holds still while you scroll.';
   return (
     <Headline
       title={data && !isPlaceholderData ? answerOf(data) : 'Counting…'}
@@ -47,7 +48,7 @@ function Nothing({ search, onClear }: { search: ActivitySearch; onClear(): void 
   return Object.values(search).some(Boolean) ? (
     <EmptyState
       icon={SearchX}
-      title="Nothing matches"
+      title="No results"
       action={{ label: 'Clear search and filters', onPress: onClear }}
     />
   ) : (
@@ -74,6 +75,7 @@ export function ActivityScreen({ navigation, route }: ScreenProps<'Activity'>) {
     actions: (
       <HeaderButton
         label="Check a domain"
+        icon={SearchCheck}
         onPress={() => navigation.navigate('CheckDomain', { appId: search.appId })}
       />
     ),

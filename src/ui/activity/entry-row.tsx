@@ -30,6 +30,7 @@ export function EntryRow({ entry, isLive, onPress }: EntryRowProps) {
   return (
     <Row
       leading={<Avatar name={appName} />}
+      dense
       title={destinationLabel(entry)}
       subtitle={facts(appName, timeOf(startedAt), count > 1 && countOf(count, 'time'))}
       onPress={onPress}

@@ -76,6 +76,12 @@ export function PauseRow({ appId = null }: PauseProps) {
       accessory={<SmallButton label="Resume" onPress={running.resume} />}
     />
   ) : (
-    <Row {...look} title="Pause tracker blocking" disabled={!canFilter} onPress={pause} />
+    <Row
+      {...look}
+      kind="action"
+      title="Pause tracker blocking"
+      disabled={!canFilter}
+      onPress={pause}
+    />
   );
 }

@@ -29,7 +29,10 @@ export function ObstacleCard({ appId, rule }: { appId: string; rule: string }) {
   const reconnect = {
     label: 'Turn Internet on',
     onPress: () =>
-      edit(changeApp(appId, { internetBlocked: false }), `${appNameOf(setup, appId)} is online`),
+      edit(
+        changeApp(appId, { internetBlocked: false }),
+        `Internet is on for ${appNameOf(setup, appId)}`,
+      ),
   };
   const action = rule === ruleId('appBlock') ? reconnect : link;
   return (
@@ -54,6 +57,7 @@ export function SuspectRow({ suspect, wasTried, onTry }: SuspectRowProps) {
   const blocks = facts(`Blocked ${when}`, tries > 1 && countOf(tries, 'time'));
   return (
     <Row
+      dense
       title={destination}
       subtitle={[blocks, ...(onTry ? reasons.slice(0, 1) : reasons)].join('\n')}
       accessory={
@@ -84,6 +88,7 @@ export function TrialCard({ domain, until, hasNext, onKeep, onNext, onStop }: Tr
       <Row
         icon={Timer}
         tone="orange"
+        dense
         title={domain}
         subtitle={`Allowed until ${timeOf(until)}`}
         accessory={<SmallButton label="Stop" tone="gray" onPress={onStop} />}

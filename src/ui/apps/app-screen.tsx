@@ -4,7 +4,9 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useMemo, useState } from 'react';
 import { appDetailOf } from '../../app/monitor/app-detail';
 import type { AppTotal } from '../../history/queries/apps';
+import type { AppDestination } from '../../history/queries/destinations';
 import type { Scope } from '../../history/scope';
+import { isTrackerCategory } from '../../model/category';
 import { countOf } from '../../model/quantities';
 import { PauseNotices, PauseRow } from '../activity/pause';
 import { Avatar } from '../kit/avatar';
@@ -31,14 +33,28 @@ const DOMAINS = {
   footer: 'A switch affects only this app, and covers the domain’s subdomains too.',
 };
 
-function Lead({ total, scope }: { total: AppTotal; scope: Scope }) {
+/** Counted from the rows on show, so that the two always agree. */
+function describeDomains(destinations: readonly AppDestination[]): string {
+  const trackers = destinations.filter(({ category }) => isTrackerCategory(category)).length;
+  const others = destinations.length - trackers;
+  if (trackers === 0) return 'no trackers';
+  const counted = countOf(trackers, 'tracker');
+  return others > 0 ? `${counted} and ${countOf(others, 'other domain')}` : counted;
+}
+
+interface LeadProps {
+  total: AppTotal;
+  destinations: readonly AppDestination[];
+  scope: Scope;
+}
+
+function Lead({ total, destinations, scope }: LeadProps) {
   const name = useAppName(total.appId);
   const period = usePeriod(scope);
-  const trackers = total.trackerCount > 0 ? countOf(total.trackerCount, 'tracker') : 'no trackers';
   return (
     <Headline
-      title={`Contacted ${trackers} ${period}`}
-      detail={describeCounts(total)}
+      title={`Contacted ${describeDomains(destinations)}`}
+      detail={`${describeCounts(total)} ${period}`}
       leading={<Avatar name={name} size={56} />}
     />
   );
@@ -84,7 +100,7 @@ export function AppScreen({ route }: ScreenProps<'AppDetail'>) {
   const header = !answer.isPending && (
     <>
       <PauseNotices appId={appId} />
-      {data?.total && <Lead total={data.total} scope={scope} />}
+      {data?.total && <Lead total={data.total} destinations={items} scope={scope} />}
       {data?.total && <GradeCard grades={data.grades} />}
       <Controls appId={appId} />
     </>

@@ -106,7 +106,7 @@ export function AppsScreen() {
         apps.length > 0 ? (
           <EmptyState
             icon={SearchX}
-            title="No such app"
+            title="No results"
             message="An app is listed once it has made a connection."
           />
         ) : (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { canFilter } from '../../app/filter-health';
 import type { GradeReport } from '../../app/grades';
 import { FULL_SCORE, type Grading, PENALTIES } from '../../insights/grade';
-import { TRACKER_CATEGORIES } from '../../model/category';
+import { TRACKER_CATEGORIES, type TrackerCategory } from '../../model/category';
 import { GradeBadge } from '../kit/avatar';
 import { Dot } from '../kit/bars';
 import { CATEGORY_NAMES } from '../kit/categories';
@@ -20,6 +20,29 @@ function verdictOf({ score, isCapped }: Grading): string {
     : 'Each unblocked tracker costs points.';
 }
 
+interface TermProps {
+  category: TrackerCategory;
+  contacted: number;
+  unblocked: number;
+}
+
+function Term({ category, contacted, unblocked }: TermProps) {
+  const standing =
+    unblocked > 0 ? `${unblocked} of ${contacted} unblocked` : `${contacted} blocked`;
+  return (
+    <View accessible style={styles.term}>
+      <Dot tone={CATEGORY_TONES[category]} />
+      <Text
+        variant="footnote"
+        style={styles.name}
+      >{`${CATEGORY_NAMES[category]}: ${standing}`}</Text>
+      <Text variant="footnote" color={unblocked > 0 ? 'red' : 'secondary'}>
+        {unblocked > 0 ? `${unblocked} × −${PENALTIES[category]} points` : 'no cost'}
+      </Text>
+    </View>
+  );
+}
+
 function Arithmetic({ now, withNothingBlocked }: GradeReport) {
   const contacted = withNothingBlocked.unblocked;
   const categories = TRACKER_CATEGORIES.filter((category) => contacted[category] > 0);
@@ -27,15 +50,12 @@ function Arithmetic({ now, withNothingBlocked }: GradeReport) {
   return (
     <View style={styles.terms}>
       {categories.map((category) => (
-        <View key={category} accessible style={styles.term}>
-          <Dot tone={CATEGORY_TONES[category]} />
-          <Text variant="footnote" style={styles.name}>
-            {`${CATEGORY_NAMES[category]}: ${now.unblocked[category]} of ${contacted[category]} unblocked`}
-          </Text>
-          <Text variant="footnote" color={now.unblocked[category] > 0 ? 'red' : 'secondary'}>
-            {`${now.unblocked[category]} × −${PENALTIES[category]}`}
-          </Text>
-        </View>
+        <Term
+          key={category}
+          category={category}
+          contacted={contacted[category]}
+          unblocked={now.unblocked[category]}
+        />
       ))}
     </View>
   );

@@ -35,12 +35,18 @@ export function BackupScreen() {
         detail="Keep it somewhere safe, or take it to another iPhone."
       />
       <Section footer="It holds your blocks, lists, profiles, groups, limits, schedules and the names of your Wi-Fi networks. It holds no history, and goes only where you send it.">
-        <Row icon={Share} title="Save a backup" onPress={() => attempt(() => shareBackup(app))} />
+        <Row
+          icon={Share}
+          kind="action"
+          title="Save a backup"
+          onPress={() => attempt(() => shareBackup(app))}
+        />
       </Section>
       <Section footer="You see what would change before anything does.">
         <Row
           icon={FolderOpen}
           tone="green"
+          kind="action"
           title="Restore from a file"
           onPress={() => attempt(choose)}
         />
@@ -48,6 +54,7 @@ export function BackupScreen() {
           <Row
             icon={Undo}
             tone="orange"
+            kind="action"
             title="Undo the last restore"
             onPress={() => setPreviewed(replaced)}
           />

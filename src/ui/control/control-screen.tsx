@@ -13,7 +13,11 @@ import { GROUP_LOOK } from './groups/group-look';
 import { LIMIT_LOOK } from './limits/limit-look';
 import { NETWORK_LOOKS, nameStay } from './networks/network-look';
 import { useSituation } from './parts/situation';
-import { ActiveProfileHeadline, BackToAutomatic } from './profiles/active-profile';
+import {
+  ActiveProfileHeadline,
+  BackToAutomatic,
+  EmptyProfileNotice,
+} from './profiles/active-profile';
 import { profileLook } from './profiles/profile-look';
 import { ProfileTiles } from './profiles/profile-tiles';
 import { SCHEDULE_LOOK } from './schedules/schedule-look';
@@ -75,6 +79,7 @@ export function ControlScreen({ navigation }: ScreenProps<'Control'>) {
     <Screen title="Control">
       <ActiveProfileHeadline />
       <ProfileTiles />
+      <EmptyProfileNotice />
       <BackToAutomatic />
       <Section>
         {rows.map((row) => (

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { addUp } from '../../app/monitor/add-up';
 import { countWouldBeBlocked } from '../../app/monitor/would-block';
 import { companyById } from '../../catalog/companies';
@@ -18,6 +19,7 @@ import { Text } from '../kit/text';
 import type { ScreenProps } from '../navigation/routes';
 import { useAnswer } from '../shell/answers';
 import { useScope } from '../shell/app-context';
+import { SPACE } from '../theme';
 import { NoTraffic } from '../traffic/no-traffic';
 import { usePeriod } from '../traffic/range';
 import { AppRow, DestinationRow, destinationKey } from '../traffic/rows';
@@ -84,7 +86,7 @@ export function CompanyScreen({ route }: ScreenProps<'CompanyDetail'>) {
         leading={<Avatar round name={name} size={56} />}
       />
       {about && (
-        <Text variant="subhead" color="secondary">
+        <Text variant="subhead" color="secondary" style={styles.about}>
           {about}
         </Text>
       )}
@@ -117,3 +119,5 @@ export function CompanyScreen({ route }: ScreenProps<'CompanyDetail'>) {
     />
   );
 }
+
+const styles = StyleSheet.create({ about: { paddingHorizontal: SPACE.xs } });

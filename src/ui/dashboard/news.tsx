@@ -50,12 +50,12 @@ export function News() {
 }
 
 export function NewsScreen() {
-  const { scope, answer, items, title } = useNews();
-  const lead = `${countOf(items.length, 'app')} began contacting a tracker company`;
+  const { scope, answer, items } = useNews();
+  const lead = `${countOf(items.length, 'app')} began contacting a tracker company ${scope.source === LIVE ? 'this week' : 'since the report before'}`;
   const sections = useMemo(() => [{ items }], [items]);
   return (
     <ListScreen
-      title={title}
+      title="New Trackers"
       header={items.length > 0 && <Headline title={lead} />}
       sections={sections}
       keyOf={idOf}

@@ -82,8 +82,8 @@ export function ImportScreen({ navigation }: ScreenProps<'ImportReport'>) {
     <Screen title="Import Report">
       {(status === null || status.kind === 'failed') && (
         <Headline
-          title="See a week of every app’s contacts"
-          detail="Any iPhone can export an App Privacy Report. It is read here and never uploaded. Which page led to a contact is never stored."
+          title="See who your apps talked to last week"
+          detail="Any iPhone can export an App Privacy Report. It is read here and never uploaded. Which page led to a domain is never stored."
         />
       )}
       {status && <ImportOutcome status={status} />}

@@ -26,7 +26,7 @@ export function HomeCountryRow() {
   }, [region]);
   return (
     <PickerRow
-      title="Home country"
+      title="Home Country"
       icon={House}
       options={options}
       value={useChosenHome()}

@@ -14,15 +14,15 @@ import { Pitch, type Point } from './pitch';
 const TRIAL: Point = {
   icon: Gift,
   tone: 'purple',
-  title: 'Everything, for 24 hours',
-  text: 'Then grades, the longer lists, groups, schedules and network limits pause unless you buy Pro, once. Nothing is charged by itself.',
+  title: 'Pro is free for 24 hours',
+  text: 'Then grades, the longer lists, groups, schedules and network limits pause until you buy it. Nothing is charged automatically.',
 };
 
 const IMPORT: Point = {
   icon: FileSearch,
   tone: 'blue',
   title: 'Import your App Privacy Report',
-  text: 'iOS can record a week of every app’s contacts. Open that report here to see companies and grades.',
+  text: 'iOS can record who your apps talk to for a week. Open that report here to see companies and grades.',
 };
 
 const SAFARI: Point = {

@@ -5,11 +5,17 @@ import { networkLabelOf } from '../../policy/networks';
 
 interface BreakdownWords {
   title: string;
+  screenTitle: string;
   noun: string;
   nameOf(setup: Setup, id: string): string;
 }
 
 export const BREAKDOWNS: Record<UsageKey, BreakdownWords> = {
-  app: { title: 'Data by app', noun: 'app', nameOf: appNameOf },
-  network: { title: 'Data by network', noun: 'network', nameOf: networkLabelOf },
+  app: { title: 'Data by app', screenTitle: 'Data by App', noun: 'app', nameOf: appNameOf },
+  network: {
+    title: 'Data by network',
+    screenTitle: 'Data by Network',
+    noun: 'network',
+    nameOf: networkLabelOf,
+  },
 };

@@ -18,7 +18,7 @@ const idOf = ({ id }: Usage) => id;
 
 export function UsageTotalsScreen({ route }: ScreenProps<'UsageTotals'>) {
   const { by, scope } = route.params;
-  const { title, noun, nameOf } = BREAKDOWNS[by];
+  const { screenTitle, noun, nameOf } = BREAKDOWNS[by];
   const setup = useAppState((state) => state.setup);
   const period = usePeriod(scope);
   const answer = useAnswer(['usage totals', by, scope], (history) =>
@@ -41,7 +41,7 @@ export function UsageTotalsScreen({ route }: ScreenProps<'UsageTotals'>) {
   const sections = useMemo(() => [{ items }], [items]);
   return (
     <ListScreen
-      title={title}
+      title={screenTitle}
       actions={sortButton}
       header={
         items.length > 0 && (

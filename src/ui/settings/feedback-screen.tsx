@@ -38,7 +38,7 @@ const FAILURES = {
   unreachable: 'The server cannot be reached. Check your connection.',
   tooMany: 'Too many messages came from your network. Try again later.',
   refused: 'The server could not pass it on. Try again later.',
-  noMailApp: 'No mail app is set up on this phone.',
+  noMailApp: 'No mail app is set up on this iPhone.',
 };
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {

@@ -14,7 +14,7 @@ function CrashReportsSection() {
   const app = useApp();
   const attempt = useAttempt();
   return (
-    <Section footer="When the app fails, it tells the developer where in its code, through Sentry. A report holds no domain, address, Wi-Fi name or other app, and no id of you or this phone.">
+    <Section footer="When the app fails, it tells the developer where in its code, through Sentry. A report holds no domain, address, Wi-Fi name or other app, and no id of you or this iPhone.">
       <SwitchRow
         title="Send crash reports"
         icon={Bug}
@@ -31,7 +31,7 @@ export function PrivacyScreen() {
   return (
     <Screen title="Privacy">
       <Headline
-        title="Your activity never leaves this phone"
+        title="Your activity never leaves this iPhone"
         detail="There is no account and no VPN. The filter notes which app contacts which domain, and how much data moves. It keeps nothing of what is sent."
       />
       {(lists || productId || feedbackMailbox) && (

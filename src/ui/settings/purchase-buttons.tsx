@@ -15,11 +15,11 @@ const SETBACKS = {
   },
   notAllowed: {
     title: 'Purchases are turned off',
-    message: 'Screen Time, or whoever manages this phone, does not allow in-app purchases.',
+    message: 'Screen Time, or whoever manages this iPhone, does not allow in-app purchases.',
   },
   notFound: {
     title: 'No purchase found',
-    message: 'Check that this phone uses the Apple Account that bought Pro.',
+    message: 'Check that this iPhone uses the Apple Account that bought Pro.',
   },
   failed: {
     title: 'The App Store could not do that',

@@ -7,7 +7,6 @@ import {
 import { countOf } from '../../model/quantities';
 import { MAX_RETENTION_DAYS } from '../../model/setup';
 import { FREE_RETENTION_DAYS, retentionDaysOf } from '../../policy/tiers';
-import { Chip } from '../kit/chip';
 import { useConfirm } from '../kit/confirm';
 import { Row } from '../kit/row';
 import { Screen } from '../kit/screen';
@@ -15,7 +14,7 @@ import { Section } from '../kit/section';
 import { useStack } from '../navigation/routes';
 import { useAttempt } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
-import { usePaid } from '../shell/paid';
+import { ProChip, usePaid } from '../shell/paid';
 import { formatDay } from '../traffic/words';
 
 const CHOICES = [1, 3, FREE_RETENTION_DAYS, 30, MAX_RETENTION_DAYS];
@@ -39,7 +38,7 @@ export function RetentionRow() {
   const stack = useStack();
   return (
     <Row
-      title="Keep history"
+      title="Keep History"
       value={labelOf(useRetentionDays())}
       icon={CalendarClock}
       tone="orange"
@@ -81,7 +80,7 @@ export function RetentionScreen() {
             <Row
               key={days}
               title={labelOf(days)}
-              badge={isLocked(days) && <Chip label="Pro" tone="indigo" />}
+              badge={isLocked(days) && <ProChip />}
               checked={days === current}
               onPress={() => attempt(() => choose(days))}
             />

@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('Upgrade')}
         />
       </Section>
-      <Section title="Your data" footer="History stays on this phone, and out of its backups.">
+      <Section title="Your data" footer="History stays on this iPhone, and out of its backups.">
         <RetentionRow />
         <Row
           title="App Privacy Reports"
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('ImportReport')}
         />
         <Row
-          title="Back up and restore"
+          title="Back Up and Restore"
           icon={Archive}
           tone="green"
           onPress={() => navigation.navigate('Backup')}
@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
       <Section title="About" footer={`Privacy Blocker ${appVersion}`}>
         {feedbackMailbox && (
-          <Row title="Send feedback" icon={Mail} onPress={() => navigation.navigate('Feedback')} />
+          <Row title="Send Feedback" icon={Mail} onPress={() => navigation.navigate('Feedback')} />
         )}
         <Row title="Privacy" icon={Hand} onPress={() => navigation.navigate('Privacy')} />
         <Row

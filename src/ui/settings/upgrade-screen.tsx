@@ -69,7 +69,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
       {isForSale && health === 'unsupported' && (
         <Notice
           kind="warning"
-          title="Most of Pro cannot work on this phone"
+          title="Most of Pro cannot work on this iPhone"
           message="Here it adds only more tracker lists for Safari, and grades for imported reports."
         />
       )}

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { hasPaidFeatures, type PaidFeature } from '../../policy/tiers';
+import { Chip } from '../kit/chip';
 import { Notice } from '../kit/notice';
 import { useStack } from '../navigation/routes';
 import { useAppState } from './app-context';
@@ -14,6 +15,11 @@ export function usePaid(feature: PaidFeature) {
     /** Runs the action, or on the free tier opens Upgrade instead. */
     ifUnlocked: (action: () => unknown) => void (isUnlocked ? action() : offerUpgrade()),
   };
+}
+
+/** Marks what the free tier cannot turn on. */
+export function ProChip() {
+  return <Chip label="Pro" tone="indigo" icon={Lock} />;
 }
 
 interface PaidNoticeProps {

@@ -16,7 +16,7 @@ import { useApp, useAppState } from '../shell/app-context';
 import { useSafariBlocker } from './use-safari-blocker';
 
 const ALL_FITS =
-  'Lists stop what a page loads from other sites. Your Everywhere blocks stop the site itself too. Profiles, schedules and pauses do not change these rules.';
+  'The total counts overlapping domains once. Lists stop what a page loads from other sites. Your Everywhere blocks stop the site itself too. Profiles, schedules and pauses do not change these rules.';
 const NO_ROOM =
   'Safari limits the size of its rules, so the most valuable come first. Where filtering is on, it still blocks what was left out.';
 

@@ -3,6 +3,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Check from 'lucide-react-native/icons/check';
 import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import SearchCheck from 'lucide-react-native/icons/search-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { activeLists } from '../../app/shield/lists';
@@ -86,6 +87,11 @@ export function ShieldScreen() {
           tone="orange"
           title="Needed Domains"
           onPress={() => stack.navigate('NeededDomains')}
+        />
+        <Row
+          icon={SearchCheck}
+          title="Check a Domain"
+          onPress={() => stack.navigate('CheckDomain')}
         />
       </Section>
       <Section title="Browsing and reports">

@@ -1,6 +1,4 @@
 import { format } from 'date-fns/format';
-import Lock from 'lucide-react-native/icons/lock';
-import Pause from 'lucide-react-native/icons/pause';
 import { activeLists, offeredLists } from '../../app/shield/lists';
 import { refreshLists, switchList } from '../../app/shield/refresh';
 import type { AppState } from '../../app/state';
@@ -8,8 +6,8 @@ import { countOf } from '../../model/quantities';
 import { wallClockDate } from '../../model/time';
 import { isCommunityList, LIST_NAMES, type ListId } from '../../model/tracker-list';
 import { isPaidList } from '../../policy/tiers';
+import { PausedChip } from '../control/parts/notices';
 import { ProgressBar } from '../kit/bars';
-import { Chip } from '../kit/chip';
 import { FieldError } from '../kit/field';
 import { Row } from '../kit/row';
 import { Section } from '../kit/section';
@@ -17,7 +15,7 @@ import { useToast } from '../kit/toast';
 import { SwitchRow } from '../kit/toggle';
 import { useAttempt } from '../shell/actions';
 import { useApp, useAppState } from '../shell/app-context';
-import { usePaid } from '../shell/paid';
+import { ProChip, usePaid } from '../shell/paid';
 import { useTimeOf } from '../shell/times';
 import { facts } from '../traffic/words';
 
@@ -67,7 +65,6 @@ function ListRow({ id }: { id: ListId }) {
   const day = updatedAt ? format(wallClockDate(app.ports.clock, updatedAt), 'd MMM yyyy') : null;
   const date = updatedAt && isCommunityList(id) ? `${day}, ${timeOf(updatedAt)}` : day;
   const copy = count ? facts(countOf(count, 'domain'), date) : 'Not downloaded';
-  const lock = isEnabled ? { label: 'Paused', icon: Pause } : { label: 'Pro', icon: Lock };
   return (
     <>
       <SwitchRow
@@ -76,7 +73,7 @@ function ListRow({ id }: { id: ListId }) {
         value={isOn}
         onChange={(on) => (isLocked ? offerUpgrade() : attempt(() => switchList(app, id, on)))}
       >
-        {isLocked && <Chip {...lock} />}
+        {isLocked && (isEnabled ? <PausedChip /> : <ProChip />)}
         {isOn && progress !== undefined && (
           <ProgressBar label={`Refreshing ${name}`} fraction={progress} />
         )}

@@ -31,15 +31,15 @@ export const formatDay = (day: LocalDay, pattern = 'd MMM'): string =>
 export const dayNameOf = (day: LocalDay, today: LocalDay): string =>
   ['Today', 'Yesterday'][today - day] ?? formatDay(day, 'EEEE d MMMM');
 
-export const formatSpan = ({ fromDay, toDay }: DaySpan): string =>
+export const formatSpan = ({ fromDay, toDay }: DaySpan, between = '–'): string =>
   fromDay === toDay
     ? formatDay(fromDay, 'EEEE d MMM')
-    : `${formatDay(fromDay)} to ${formatDay(toDay)}`;
+    : `${formatDay(fromDay)} ${between} ${formatDay(toDay)}`;
 
 /** The end of a sentence about a scope: "today", "in the last 7 days", "in this report". */
 export function periodOf(scope: Scope, today: LocalDay): string {
   if (scope.source !== LIVE) return 'in this report';
   const days = scope.toDay - scope.fromDay + 1;
   if (scope.toDay === today) return days === 1 ? 'today' : `in the last ${days} days`;
-  return `${days === 1 ? 'on' : 'from'} ${formatSpan(scope)}`;
+  return `${days === 1 ? 'on' : 'from'} ${formatSpan(scope, 'to')}`;
 }

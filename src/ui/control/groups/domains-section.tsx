@@ -37,7 +37,7 @@ function AllDomainsSheet({ onClose, ...list }: DomainsProps & { onClose(): void 
     [list.domains, sought],
   );
   return (
-    <SheetFrame title={countOf(list.domains.length, 'Domain')} closeLabel="Done" onClose={onClose}>
+    <SheetFrame title={countOf(list.domains.length, 'Domain')} closeLabel="Close" onClose={onClose}>
       <GroupedList
         header={<SearchField label="Search" value={query} onChange={setQuery} />}
         sections={sections}

@@ -84,7 +84,7 @@ export function AllowanceSection({ values, errors, set, scope, targetId }: Allow
         <FieldError message={errors.period?.message} />
         {period === 'month' && (
           <PickerRow
-            title="Billing day"
+            title="Billing Day"
             options={BILLING_DAYS}
             value={resetDay}
             onChange={(day) => set({ resetDay: day })}

@@ -109,7 +109,7 @@ export function LimitEditor({ route }: ScreenProps<'LimitEditor'>) {
           }
         >
           <ProfilePickerRow
-            title="Applies in"
+            title="Applies In"
             none="Every profile"
             value={values.profileId}
             onChange={(profileId) => set({ profileId })}

@@ -61,7 +61,7 @@ export function NetworksScreen() {
             <Section footer="The profile for every hotspot that has none of its own.">
               <ProfilePickerRow
                 {...NETWORK_LOOKS.hotspot}
-                title="All hotspots"
+                title="All Hotspots"
                 none="None"
                 value={setup.hotspotProfileId}
                 onChange={(profileId) => edit(setHotspotProfile(profileId))}

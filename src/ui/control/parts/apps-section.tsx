@@ -30,7 +30,11 @@ export function ChooseAppsRow(apps: AppsProps) {
   );
 }
 
-export function AppsSection({ footer, ...apps }: AppsProps & { footer: string }) {
+export function AppsSection({
+  footer,
+  sheetTitle,
+  ...apps
+}: AppsProps & { footer: string; sheetTitle?: string }) {
   const { title, appIds, onChange } = apps;
   const setup = useAppState((state) => state.setup);
   return (
@@ -46,7 +50,7 @@ export function AppsSection({ footer, ...apps }: AppsProps & { footer: string })
           />
         ))
       )}
-      <ChooseAppsRow {...apps} />
+      <ChooseAppsRow {...apps} title={sheetTitle ?? title} />
     </Section>
   );
 }

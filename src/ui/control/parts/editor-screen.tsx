@@ -48,7 +48,7 @@ export function EditorScreen<Draft extends FieldValues, Saved>({
       {feature && (
         <PaidNotice
           feature={feature}
-          title="Paused on the free tier"
+          title="Paused without Pro"
           message="Nothing is lost. It resumes as soon as you unlock Pro."
         />
       )}

@@ -24,9 +24,14 @@ import { BlockedGroupsSection } from './blocked-groups-section';
 import { useActiveProfile } from './profile-look';
 
 const APP_LISTS = {
-  allowedAppIds: { title: 'Allowed apps', footer: 'Every other app is denied.' },
+  allowedAppIds: {
+    title: 'Allowed apps',
+    sheetTitle: 'Allowed Apps',
+    footer: 'Every other app is denied.',
+  },
   deniedAppIds: {
     title: 'Denied apps',
+    sheetTitle: 'Denied Apps',
     footer: 'Every other app is allowed. Connections that are already open may finish.',
   },
 };

@@ -60,7 +60,7 @@ export function ProfilesScreen() {
           {isNextPaid && (
             <PaidNotice
               feature="profiles"
-              title={`The free tier has ${FREE_PROFILES} profiles of your own`}
+              title={`The free version has ${FREE_PROFILES} profiles of your own`}
               message="Newer ones are kept, and resume with Pro."
             />
           )}

@@ -4,14 +4,13 @@ import { UNNAMED_NETWORKS } from '../../../model/network';
 import { formatBytes, nameSome } from '../../../model/quantities';
 import { type TravelDraft, travelDraftSchema } from '../../../policy/drafts/travel';
 import { profilesSetAsideByTravel } from '../../../policy/travel';
-import { Chip } from '../../kit/chip';
 import { Headline } from '../../kit/headline';
 import { Notice } from '../../kit/notice';
 import { Row } from '../../kit/row';
 import { Section } from '../../kit/section';
 import { SwitchRow } from '../../kit/toggle';
 import { useAppState } from '../../shell/app-context';
-import { usePaid } from '../../shell/paid';
+import { ProChip, usePaid } from '../../shell/paid';
 import { AllowanceSection } from '../limits/allowance-section';
 import { describeAllowance, LIMIT_LOOK } from '../limits/limit-look';
 import { NETWORK_LOOKS } from '../networks/network-look';
@@ -83,7 +82,7 @@ export function CapStep({ values, errors, set }: StepProps) {
       >
         <SwitchRow
           title="Cap cellular data"
-          badge={!isUnlocked && <Chip label="Pro" tone="blue" />}
+          badge={!isUnlocked && <ProChip />}
           value={values.hasCap}
           onChange={(turnsOn) => (turnsOn ? ifUnlocked(toggle) : toggle())}
         />

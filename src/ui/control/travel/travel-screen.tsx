@@ -57,7 +57,7 @@ export function TravelCard() {
           onPress={() => stack.navigate('Travel')}
         />
       ) : (
-        <Row {...TRAVEL_LOOK} title="Travel setup" subtitle={OFFER} onPress={openGuide} />
+        <Row {...TRAVEL_LOOK} title="Travel Setup" subtitle={OFFER} onPress={openGuide} />
       )}
     </Section>
   );
