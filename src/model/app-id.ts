@@ -6,7 +6,8 @@ export const appIdSchema = z
   .trim()
   .min(1, 'Choose an app')
   .max(MAX_APP_ID_LENGTH)
-  .overwrite(normaliseAppId);
+  .overwrite(normaliseAppId)
+  .refine((appId) => appId === appId.trim(), 'That is not an app’s id');
 
 // Some old bundle ids begin with a team id of their own, so there may be two.
 const TEAM_PREFIX = /^(?:(?:[A-Z0-9]{10})?\.)+/;

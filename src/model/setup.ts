@@ -14,8 +14,25 @@ const MAX_APPS = 10_000;
 export const MAX_RECORDS = 2_000;
 
 const id = z.string().min(1).max(600);
+
+/** Stops at the first bad entry. Zod would describe them all, and a file can hold millions. */
 const listOf = <Item extends z.ZodType>(item: Item, most: number) =>
-  z.array(item).max(most, `At most ${most} entries fit here`).default([]);
+  z
+    .array(z.custom<z.input<Item>>())
+    .max(most, `At most ${most} entries fit here`)
+    .transform((entries, context) => {
+      const items: z.output<Item>[] = [];
+      for (const entry of entries) {
+        const result = item.safeParse(entry);
+        for (const { message, path } of result.error?.issues ?? []) {
+          context.addIssue({ code: 'custom', message, path: [items.length, ...path] });
+        }
+        if (!result.success) return z.NEVER;
+        items.push(result.data);
+      }
+      return items;
+    })
+    .default([]);
 
 export const nameSchema = z
   .string()
@@ -53,10 +70,19 @@ export const groupSchema = z.object({
 
 const appPolicySchema = z.enum(['allow', 'deny']);
 
+/** Read as pairs, since `z.record` drops the key `__proto__`. */
+const policiesSchema = z
+  .custom<Record<string, z.input<typeof appPolicySchema>>>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  )
+  .transform(Object.entries)
+  .pipe(listOf(z.tuple([appIdSchema, appPolicySchema]), MAX_APPS).unwrap())
+  .transform((pairs) => Object.fromEntries(pairs));
+
 export const profileSchema = z.object({
   id,
   name: nameSchema,
-  appPolicy: z.record(appIdSchema, appPolicySchema).default({}),
+  appPolicy: policiesSchema.default({}),
   /** Denies every app that `appPolicy` does not allow. */
   lockdown: z.boolean().default(false),
   blockedGroupIds: listOf(id, MAX_RECORDS),

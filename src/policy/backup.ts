@@ -6,6 +6,8 @@ import { decodeText } from '../model/text';
 import { parseSetup } from './parse-setup';
 
 export const MAX_BACKUP_BYTES = 20 * MEGABYTE;
+/** Twice what the fullest setup has. Each takes one byte to begin, and up to seventy to hold. */
+const MAX_LISTS_AND_RECORDS = 200_000;
 
 const VERSION: Setup['version'] = 1;
 const REPORT_LINE = /"type"\s*:\s*"(networkActivity|access)"/;
@@ -33,6 +35,9 @@ export async function readBackup(file: PickedFile): Promise<Setup> {
 
   // Trimming drops a byte-order mark too.
   const text = decodeText(await file.read(0, file.size)).trim();
+  if (text.split(/[[{]/, MAX_LISTS_AND_RECORDS).length === MAX_LISTS_AND_RECORDS) {
+    throw refusal('holds more entries than a backup can.');
+  }
   const value = parseJson(text);
   if (typeof value !== 'object' || value === null || !('version' in value)) {
     throw refusal(whyNoBackup(text, value));
