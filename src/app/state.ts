@@ -1,6 +1,7 @@
 import type { MeterReading } from '../filter/filter-state';
 import { Rules } from '../filter/rules';
 import { MAX_SNAPSHOT_BYTES, type Snapshot } from '../filter/snapshot';
+import { MAX_LEARNED_BYTES } from '../history/learned';
 import type { Source } from '../history/scope';
 import type { InstalledIndex, InstalledLists } from '../lists/installed';
 import { InputError } from '../model/errors';
@@ -17,8 +18,8 @@ import type { FilterHealth } from './filter-health';
 import type { DailyTotals, Findings, Install } from './records';
 import type { ShieldState } from './shield/shield-state';
 
-/** Bytes of the snapshot that are kept free for needed domains, which arrive without an edit. */
-const ROOM_TO_LEARN = 300_000;
+/** Bytes of the snapshot that are kept free for learned domains, which stand in two tables. */
+const ROOM_TO_LEARN = 2 * MAX_LEARNED_BYTES;
 
 /** What is stored or observed. */
 export interface Given extends ShieldState {

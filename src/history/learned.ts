@@ -6,6 +6,11 @@ import type { Db } from './connection';
 import type { History } from './history';
 import { judgements } from './schema';
 
+/** Of the filter's rules, which are limited. It comes to about 1,300 domains. */
+export const MAX_LEARNED_BYTES = 150_000;
+/** Beside the app's id and the host. */
+const BYTES_PER_RULE = 75;
+
 /** What the 60-second rule found for an app and a host. Only `maybe` can still change. */
 export type LearnedState = (typeof judgements.$inferSelect)['state'];
 
@@ -82,11 +87,20 @@ export function judgeBlocks(history: History, now: number): Promise<boolean> {
   });
 }
 
+/** As many as fit `MAX_LEARNED_BYTES`. Apps take turns, so that none can crowd out the others. */
 export async function learnedNeeded(history: History): Promise<AppDomain[]> {
   const rows = await history.connection.borrow((db) =>
-    db.values<[string, string]>(
-      sql`select app_id, host from judgements where state = 'needed' order by app_id, host`,
-    ),
+    db.values<[string, string]>(sql`
+      with needed as (
+        select app_id, host, row_number() over (partition by app_id order by host) as turn
+        from judgements where state = 'needed'
+      ), weighed as (
+        select app_id, host, sum(octet_length(app_id || host) + ${BYTES_PER_RULE})
+          over (order by turn, app_id) as bytes_so_far
+        from needed
+      )
+      select app_id, host from weighed where bytes_so_far <= ${MAX_LEARNED_BYTES}
+      order by app_id, host`),
   );
   return rows.map(([appId, domain]) => ({ appId, domain }));
 }

@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { InputError } from '../../model/errors';
 import type { PickedFile } from '../../model/picked-file';
-import { formatBytes, MEGABYTE } from '../../model/quantities';
+import { formatBytes, formatCount, MEGABYTE } from '../../model/quantities';
 import { type LocalDay, momentOf } from '../../model/time';
 import { type Booking, book } from '../book';
 import type { Db } from '../connection';
@@ -14,6 +14,8 @@ import { dropReport, type Report } from './reports';
 import { withoutUtf16 } from './utf16';
 
 export const MAX_REPORT_BYTES = 200 * MEGABYTE;
+/** Pairs of an app and a destination. A screen may hold them all in memory. */
+export const MAX_REPORT_ROUTES = 200_000;
 const MAX_NAMED_BAD_LINES = 1000;
 
 interface BadLines {
@@ -39,6 +41,18 @@ async function refuseWrongFile(file: PickedFile): Promise<void> {
   if (!looksLikeReport(await file.read(0, CHUNK_BYTES))) {
     throw new InputError(`“${file.name}” is not an App Privacy Report.`);
   }
+}
+
+function refuseManyRoutes({ name }: PickedFile, count: number): void {
+  if (count <= MAX_REPORT_ROUTES) return;
+  const most = formatCount(MAX_REPORT_ROUTES);
+  throw new InputError(`“${name}” is too large. A report can name up to ${most} destinations.`);
+}
+
+/** New routes are numbered on from it, which counts them without a scan. */
+async function lastRouteId(db: Db): Promise<number> {
+  const [[id] = []] = await db.values<[number | null]>(sql`select max(id) from routes`);
+  return id ?? 0;
 }
 
 /** Hands the file's network records to `store`, a chunk at a time. */
@@ -125,10 +139,12 @@ export async function importReport(
   return history.jobs.runExclusive(() =>
     history.connection.transaction(async (db) => {
       const report = await startReport(history, db, file.name);
-      const store = (records: NetworkRecord[]) => {
+      const lastIdBefore = await lastRouteId(db);
+      const store = async (records: NetworkRecord[]) => {
         for (const record of records) addToSummary(report, record);
         const bookings = records.map((each) => bookingOf(each, report.importedDay, readEndpoint));
-        return book(db, report.id, bookings, history.classify);
+        await book(db, report.id, bookings, history.classify);
+        refuseManyRoutes(file, (await lastRouteId(db)) - lastIdBefore);
       };
       const badLines = await readRecords(file, store, onProgress);
       if (report.records === 0) throw new InputError(`“${file.name}” holds no network activity.`);
