@@ -56,6 +56,8 @@ export function remoteControl(device: Device) {
     state: async () => phone.state,
     closeApp: settled(() => options.setState({ isAppOpen: false })),
     openApp: settled(() => options.setState({ isAppOpen: true })),
+    /** On the history file, as it stands: close the app first. */
+    runSql: (script: string) => device.ports.database.exec(script),
     inboxAddress: async () => device.inboxAddress,
   };
 }

@@ -4,12 +4,14 @@ import type { Database, SqlValue } from '../../src/history/database';
 const ignore = () => {};
 let loading: Promise<Sqlite3Static> | undefined;
 
-/** SQLite in memory. It prints nothing, since `replay` owns the standard streams. */
-export async function openNodeDatabase(): Promise<Database> {
+/** SQLite in memory, empty or as a copy of `file`. It prints nothing: `replay` owns the streams. */
+export async function openNodeDatabase(file?: Uint8Array): Promise<Database> {
   loading ??= loadSqlite({ print: ignore, printErr: ignore });
   const sqlite = await loading;
   sqlite.config.warn = ignore;
-  let connection = new sqlite.oo1.DB();
+  const name = file ? crypto.randomUUID() : ':memory:';
+  if (file) sqlite.capi.sqlite3_js_posix_create_file(name, file);
+  let connection = new sqlite.oo1.DB(name);
   const statements = new Map<string, PreparedStatement>();
   return {
     async exec(script) {
