@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { SPACE, type Tone, themedStyles, useTheme } from '../theme';
+import { RADIUS, SPACE, type Tone, themedStyles, useTheme } from '../theme';
 import { IconTile } from './avatar';
 import { useIsLargeText } from './large-text';
 import { Text, type TextColor } from './text';
@@ -122,9 +122,16 @@ function RowWords(props: RowProps) {
   );
 }
 
-function RowMark({ onPress, kind = 'link', checked, accessory }: RowProps) {
+function RowMark({ onPress, kind = 'link', checked, multiple, accessory }: RowProps) {
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  if (multiple) {
+    return (
+      <View style={[styles.circle, checked && styles.filled]}>
+        {checked && <Check size={14} strokeWidth={3.5} color={colors.onSolid} />}
+      </View>
+    );
+  }
   if (checked !== undefined) {
     return (
       <View style={styles.check}>
@@ -140,7 +147,7 @@ function RowMark({ onPress, kind = 'link', checked, accessory }: RowProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
   row: { flexDirection: 'row', backgroundColor: colors.card },
   pressed: { backgroundColor: colors.fill },
   main: { flex: 1, flexDirection: 'row', minHeight: 48, paddingLeft: SPACE.lg },
@@ -161,5 +168,15 @@ const useStyles = themedStyles(({ colors }) => ({
   wholeLine: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   check: { width: 20 },
+  circle: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: tones.gray.solid,
+  },
+  filled: { borderWidth: 0, backgroundColor: tones.blue.solid },
   chevron: { marginHorizontal: -SPACE.xs },
 }));

@@ -12,6 +12,7 @@ import { Row } from '../../kit/row';
 import { Section } from '../../kit/section';
 import { Segmented } from '../../kit/segmented';
 import { useAnswer } from '../../shell/answers';
+import { formatDay } from '../../traffic/words';
 
 const UNITS = CAP_UNITS.map((value) => ({ value, label: value }));
 const PERIODS = [
@@ -21,7 +22,8 @@ const PERIODS = [
 ] as const;
 const BILLING_DAYS = Array.from({ length: 31 }, (_, before) => ({
   value: before + 1,
-  label: String(before + 1),
+  // Day 0 is the 1st of a month of 31.
+  label: formatDay(before, 'do'),
 }));
 const RESETS = {
   day: 'Resets at midnight.',

@@ -7,6 +7,7 @@ import { DAYS_FROM_MONDAY, type Times } from '../../../policy/week';
 import { IconTile } from '../../kit/avatar';
 import { ChoiceChip } from '../../kit/chip';
 import { FieldError } from '../../kit/field';
+import { useIsLargeText } from '../../kit/large-text';
 import { Spread } from '../../kit/layout';
 import { PickerRow } from '../../kit/picker';
 import { Padded, Section } from '../../kit/section';
@@ -20,7 +21,7 @@ import { toggled, useDraft } from '../parts/draft';
 import { EditorScreen } from '../parts/editor-screen';
 import { AllowlistNotice } from '../parts/notices';
 import { ProfilePickerRow } from '../profiles/profile-picker-row';
-import { dayName, scheduleTone } from './schedule-look';
+import { dayName, scheduleTone, shortDayName } from './schedule-look';
 import { WeekChart } from './week-chart';
 
 const ACTIONS = [
@@ -55,6 +56,7 @@ function blockedBy(setup: Setup, { action, targetId }: Schedule) {
 export function ScheduleEditor({ route }: ScreenProps<'ScheduleEditor'>) {
   const setup = useAppState((state) => state.setup);
   const formatTime = useFormatTime();
+  const daysWrap = useIsLargeText();
   const saved = setup.schedules.find(({ id }) => id === route.params?.id);
   const { form, values, errors, set } = useDraft(
     () => scheduleDraftOf(saved),
@@ -105,7 +107,7 @@ export function ScheduleEditor({ route }: ScreenProps<'ScheduleEditor'>) {
             {DAYS_FROM_MONDAY.map((day) => (
               <ChoiceChip
                 key={day}
-                label={dayName(day).charAt(0)}
+                label={daysWrap ? shortDayName(day) : dayName(day).charAt(0)}
                 spokenLabel={dayName(day)}
                 checked={values.days.includes(day)}
                 onPress={() => set({ days: toggled(values.days, day) })}
