@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pause from 'lucide-react-native/icons/pause';
+import { canFilter } from '../../app/filter-health';
 import { PAUSE_LENGTHS, pauseBlocking, resumeBlocking } from '../../app/fixing/overrides';
 import { appNameOf } from '../../policy/apps';
 import { SmallButton } from '../kit/button';
@@ -56,7 +57,7 @@ export function PauseRow({ appId = null }: PauseProps) {
   const attempt = useAttempt();
   const whom = useWhom();
   const running = usePauses().find((pause) => pause.appId === appId);
-  const canFilter = useAppState(({ health }) => health.kind !== 'unsupported');
+  const hasFilter = useAppState(canFilter);
 
   async function pause() {
     const length = await confirm({
@@ -68,6 +69,7 @@ export function PauseRow({ appId = null }: PauseProps) {
     if (length) await attempt(() => pauseBlocking(app, appId, length));
   }
 
+  if (!hasFilter) return null;
   const look = { icon: Pause, tone: 'indigo' } as const;
   return running ? (
     <Row
@@ -76,12 +78,6 @@ export function PauseRow({ appId = null }: PauseProps) {
       accessory={<SmallButton label="Resume" onPress={running.resume} />}
     />
   ) : (
-    <Row
-      {...look}
-      kind="action"
-      title="Pause tracker blocking"
-      disabled={!canFilter}
-      onPress={pause}
-    />
+    <Row {...look} kind="action" title="Pause tracker blocking" onPress={pause} />
   );
 }

@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
+import { canFilter } from '../../app/filter-health';
 import {
   type CompanyTotal,
   listCompanies,
@@ -21,8 +22,9 @@ import { Screen } from '../kit/screen';
 import { Section } from '../kit/section';
 import type { ScreenProps } from '../navigation/routes';
 import { useAnswer } from '../shell/answers';
-import { useScope } from '../shell/app-context';
-import { NoTraffic } from '../traffic/no-traffic';
+import { useAppState, useScope } from '../shell/app-context';
+import { SafariRow } from '../shield/safari-row';
+import { NoTraffic, useAwaitsReport } from '../traffic/no-traffic';
 import { RangePicker, usePeriod, useRange } from '../traffic/range';
 import { facts, heardFrom } from '../traffic/words';
 import { BlockedToday, WouldBeBlocked } from './blocked-count';
@@ -56,10 +58,22 @@ function Lead({ scope, totals, companies: [top] }: Summary) {
   );
 }
 
+/** Where no filter can run, Safari's blocker is all the protection there is. */
+function ProtectionRows() {
+  if (!useAppState(canFilter)) return <SafariRow />;
+  return (
+    <>
+      <ProtectionRow />
+      <ActiveProfileRow />
+    </>
+  );
+}
+
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   const [days, setDays] = useRange();
   const scope = useScope(days);
   const isLive = scope.source === LIVE;
+  const awaitsReport = useAwaitsReport();
   const answer = useAnswer(
     ['dashboard', scope],
     async (history): Promise<Summary> => ({
@@ -87,11 +101,10 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <CatchingUp />
       {summary && <Lead {...summary} />}
       <Section>
-        {isLive ? <BlockedToday /> : <WouldBeBlocked scope={scope} />}
-        <ProtectionRow />
-        <ActiveProfileRow />
+        {!awaitsReport && (isLive ? <BlockedToday /> : <WouldBeBlocked scope={scope} />)}
+        <ProtectionRows />
       </Section>
-      {isLive && <RangePicker days={days} onChange={setDays} />}
+      {isLive && !awaitsReport && <RangePicker days={days} onChange={setDays} />}
       {summary ? (
         <>
           <Section padded>

@@ -8,7 +8,7 @@ import { ListScreen } from '../kit/list-screen';
 import { Section } from '../kit/section';
 import { useAnswer } from '../shell/answers';
 import { useScope } from '../shell/app-context';
-import { NoTraffic } from '../traffic/no-traffic';
+import { NoTraffic, useAwaitsReport } from '../traffic/no-traffic';
 import { RangePicker, usePeriod, useRange } from '../traffic/range';
 import { useSteadyOrder } from '../traffic/steady-order';
 import { describeCounts } from '../traffic/words';
@@ -49,27 +49,32 @@ export function MapScreen() {
     ],
     [places],
   );
+  const awaitsReport = useAwaitsReport();
   return (
     <ListScreen
       title="Map"
       actions={sortButton}
       header={
-        <>
-          {scope.source === LIVE && <RangePicker days={days} onChange={setDays} />}
-          {places.length > 0 && <Lead places={places} scope={scope} />}
-          <Section>
-            <TrafficMap places={places} scope={scope} />
-          </Section>
-        </>
+        !awaitsReport && (
+          <>
+            {scope.source === LIVE && <RangePicker days={days} onChange={setDays} />}
+            {places.length > 0 && <Lead places={places} scope={scope} />}
+            <Section>
+              <TrafficMap places={places} scope={scope} />
+            </Section>
+          </>
+        )
       }
       sections={sections}
       keyOf={placeKey}
       renderItem={(total) => <PlaceRow total={total} scope={scope} />}
-      empty={<NoTraffic scope={scope} answer={answer} />}
+      empty={<NoTraffic needsFilter scope={scope} answer={answer} />}
       footer={
-        <Section footer="Arcs start here. Countries come from a table inside the app, and your location is never used.">
-          <HomeCountryRow />
-        </Section>
+        !awaitsReport && (
+          <Section footer="Arcs start here. Countries come from a table inside the app, and your location is never used.">
+            <HomeCountryRow />
+          </Section>
+        )
       }
     />
   );

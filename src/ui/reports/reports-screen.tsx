@@ -94,7 +94,7 @@ export function ReportsScreen() {
       sections={sections}
       keyOf={placeKey}
       renderItem={(total) => <PlaceRow total={total} scope={scope} />}
-      empty={<NoTraffic scope={scope} answer={answer} />}
+      empty={<NoTraffic needsFilter scope={scope} answer={answer} />}
       footer={
         <>
           <Caveats />

@@ -6,6 +6,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { canFilter } from '../../app/filter-health';
 import { activeLists } from '../../app/shield/lists';
 import type { AppState } from '../../app/state';
 import { formatCount } from '../../model/quantities';
@@ -58,15 +59,23 @@ const countOrNone = (count: number) => (count > 0 ? formatCount(count) : 'None')
 
 export function ShieldScreen() {
   const stack = useStack();
+  const hasFilter = useAppState(canFilter);
   const { domainBlocks, companyBlocks, allowlist } = useAppState(({ setup }) => setup);
   return (
     <Screen title="Shield">
       <Summary />
       <PauseNotices />
+      {!hasFilter && (
+        <Section>
+          <SafariRow />
+        </Section>
+      )}
       <TrackerLists />
-      <Section>
-        <PauseRow />
-      </Section>
+      {hasFilter && (
+        <Section>
+          <PauseRow />
+        </Section>
+      )}
       <Section title="Domains">
         <Row
           icon={Ban}
@@ -95,7 +104,7 @@ export function ShieldScreen() {
         />
       </Section>
       <Section title="Browsing and reports">
-        <SafariRow />
+        {hasFilter && <SafariRow />}
         <Row
           icon={Globe}
           tone="indigo"
