@@ -1,5 +1,6 @@
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
+import { mapInSlices } from '../model/slices';
 import type { Db } from './connection';
 import type { SqlValue } from './database';
 
@@ -28,8 +29,8 @@ export async function fetchMany<Row extends PlainRow>(db: Db, query: Select<Row>
   const names = Object.keys(query._.selectedFields);
   const columns = sql.raw(names.map((name) => `"${name}"`).join());
   const fields = sql.raw(names.map((name) => `'${name}', "${name}"`).join());
-  const [[json] = []] = await db.values<[string]>(
-    sql`with found(${columns}) as ${query} select json_group_array(json_object(${fields})) from found`,
+  const [[lines] = []] = await db.values<[string | null]>(
+    sql`with found(${columns}) as ${query} select group_concat(json_object(${fields}), char(10)) from found`,
   );
-  return JSON.parse(json ?? '[]');
+  return mapInSlices(lines?.split('\n') ?? [], JSON.parse);
 }

@@ -1,6 +1,7 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Category } from '../../model/category';
 import type { Flow } from '../../model/flow';
+import { fetchMany } from '../bulk';
 import { hostOf, LOCAL_PLACE, UNKNOWN_PLACE } from '../destination';
 import type { History } from '../history';
 import { flows, routes } from '../schema';
@@ -13,16 +14,22 @@ export interface StoredFlow extends Flow {
   local: boolean;
 }
 
-function flowsAfter(history: History, id: number) {
+function flowsAfter(history: History, lastId: number) {
   const { appId, destination, kind, place, companyId, category } = routes;
+  const { id, logId, ip, networkId, bytesIn, bytesOut, startedAt, blockReason } = flows;
+  const ofRoute = { appId, destination, kind, place, companyId, category };
+  const ofFlow = { id, logId, ip, networkId, bytesIn, bytesOut, startedAt, blockReason };
   return history.connection.borrow((db) =>
-    db
-      .select({ flow: flows, route: { appId, destination, kind, place, companyId, category } })
-      .from(flows)
-      .innerJoin(routes, eq(routes.id, flows.routeId))
-      .where(and(gt(flows.id, id), eq(flows.counted, true)))
-      .orderBy(flows.id)
-      .limit(FLOWS_PER_STEP),
+    fetchMany(
+      db,
+      db
+        .select({ ...ofRoute, ...ofFlow, blocked: sql<number>`${flows.blocked}` })
+        .from(flows)
+        .innerJoin(routes, eq(routes.id, flows.routeId))
+        .where(and(gt(id, lastId), eq(flows.counted, true)))
+        .orderBy(id)
+        .limit(FLOWS_PER_STEP),
+    ),
   );
 }
 
@@ -32,23 +39,23 @@ export async function* allFlows(history: History): AsyncGenerator<StoredFlow> {
   for (let isDone = false; !isDone;) {
     const page = await flowsAfter(history, lastId);
     isDone = page.length < FLOWS_PER_STEP;
-    for (const { flow, route } of page) {
+    for (const flow of page) {
       lastId = flow.id;
-      const local = route.place === LOCAL_PLACE;
+      const local = flow.place === LOCAL_PLACE;
       yield {
         id: flow.logId ?? String(flow.id),
-        appId: route.appId,
-        domain: hostOf(route),
+        appId: flow.appId,
+        domain: hostOf(flow),
         ip: flow.ip,
-        countryCode: local || route.place === UNKNOWN_PLACE ? null : route.place,
+        countryCode: local || flow.place === UNKNOWN_PLACE ? null : flow.place,
         networkId: flow.networkId,
         bytesIn: flow.bytesIn,
         bytesOut: flow.bytesOut,
         startedAt: flow.startedAt,
-        blocked: flow.blocked,
+        blocked: flow.blocked === 1,
         blockReason: flow.blockReason,
-        companyId: route.companyId,
-        category: route.category,
+        companyId: flow.companyId,
+        category: flow.category,
         local,
       };
     }
