@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { createPortal } from 'react-dom';
+import { useColorScheme } from 'react-native';
 import { App } from '../../src/ui/app';
+import { DarkContext } from '../../src/ui/theme';
 import { Panel } from '../panel/panel';
 import { AlertHost } from './alert';
 import type { Device } from './device';
@@ -40,9 +42,11 @@ export function Desk({ device }: { device: Device }) {
   return (
     <DeviceContext value={device}>
       <Display />
-      <AlertHost />
-      <StatusBar />
-      {createPortal(<Panel />, document.body)}
+      <DarkContext value={useColorScheme() === 'dark'}>
+        <AlertHost />
+        <StatusBar />
+        {createPortal(<Panel />, document.body)}
+      </DarkContext>
     </DeviceContext>
   );
 }

@@ -42,7 +42,10 @@ body > div:has([aria-modal]) {
   height: var(--display-height);
   border-radius: var(--display-radius);
   contain: strict;
+}
 
+/* Under the `:has` above, these would have each new element restyle the whole page. */
+body > div {
   & :is([dir], input, textarea) {
     /* biome-ignore lint/complexity/noImportantStyles: the tab bar sets its font inline */
     font-family: var(--font) !important;

@@ -1,5 +1,5 @@
 import { focusManager, QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { App as RunningApp } from '../app/app';
 import type { Ports } from '../app/ports';
@@ -50,15 +50,13 @@ function Screens({ app }: { app: RunningApp }) {
 }
 
 function Startup({ ports }: { ports: Ports }) {
-  const {
-    data: app,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['app'],
     queryFn: () => runningApp(ports),
     staleTime: Number.POSITIVE_INFINITY,
   });
+  // Lets React build the first screens in slices.
+  const app = useDeferredValue(data);
   useEffect(() => {
     if (error) ports.reportError(error);
   }, [ports, error]);

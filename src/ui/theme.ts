@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import type { Category } from '../model/category';
 import type { Grade } from '../model/grade';
 
@@ -117,12 +117,14 @@ export const GRADE_TONES: Record<Grade, Tone> = {
 /** A ground dark enough for white text, in either appearance. */
 export const deepShade = (tone: Tone): string => light.tones[tone].text;
 
+/** One listener for the appearance serves all: a screen has hundreds of themed parts. */
+export const DarkContext = createContext(false);
 /** True inside a sheet. */
 export const ElevatedContext = createContext(false);
 
 export function useTheme(): Theme {
   const isElevated = use(ElevatedContext);
-  if (useColorScheme() !== 'dark') return light;
+  if (!use(DarkContext)) return light;
   return isElevated ? darkElevated : dark;
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useDeferredValue, useMemo } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { BLOCK_GAP, SPACE } from '../theme';
 import { KEYBOARD_SAFE_SCROLLING } from './screen-chrome';
@@ -47,6 +47,9 @@ const KEEP_OFFSET = { disabled: true };
 
 export type GroupedListRef<Item> = FlashListRef<Cell<Item>>;
 
+/** As on iOS. In a browser FlashList would draw twice as far ahead. */
+const DRAW_DISTANCE = 250;
+
 type GroupedListProps<Item> = ListProps<Item> &
   Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & {
     paddingTop?: number;
@@ -65,12 +68,15 @@ export function GroupedList<Item>({
   ...scrollProps
 }: GroupedListProps<Item>) {
   const cells = useMemo(() => cellsOf(sections), [sections]);
+  // The first rows are drawn just after the rest of the screen, since both at once make a pause.
+  const showsRows = useDeferredValue(cells.length > 0, false);
   return (
     <FlashList
       {...KEYBOARD_SAFE_SCROLLING}
       {...scrollProps}
       tabIndex={0}
-      data={cells}
+      data={showsRows ? cells : null}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ sectionIndex, item }) => `${sectionIndex}/${keyOf(item)}`}
       maintainVisibleContentPosition={KEEP_OFFSET}
       ListHeaderComponent={
