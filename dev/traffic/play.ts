@@ -1,4 +1,6 @@
-import type { Connection, SimulatedPhone } from '../phone/simulated-phone';
+import type { App } from '../../src/app/app';
+import type { SimulatedPhone } from '../phone/simulated-phone';
+import { bookRepeats, type Repeated } from './repeats';
 
 /** About as many connections as the filter decides without holding up the page. */
 export const BATCH = 250;
@@ -7,6 +9,7 @@ const SETTLE_EVERY = 10_000;
 
 export interface Stage {
   phone: SimulatedPhone;
+  app(): Promise<App>;
   settle(): Promise<void>;
 }
 
@@ -22,8 +25,8 @@ export interface Played {
 
 /** Sends connections through the filter a batch at a time, leaving the page free in between. */
 export async function play(
-  { phone, settle }: Stage,
-  batches: Iterable<Connection[]> | AsyncIterable<Connection[]>,
+  { phone, app, settle }: Stage,
+  batches: AsyncIterable<Repeated[]>,
   total: number,
   progress?: Progress,
 ): Promise<Played> {
@@ -32,8 +35,11 @@ export async function play(
   for await (const batch of batches) {
     if (progress?.signal.aborted) break;
     const outcomes = await phone.connect(batch);
-    played.count += outcomes.length;
-    played.blocked += outcomes.filter((isAllowed) => !isAllowed).length;
+    if (batch.some(({ times }) => times)) await bookRepeats(await app(), batch, outcomes);
+    for (const [position, { times = 1 }] of batch.entries()) {
+      played.count += times;
+      if (!outcomes[position]) played.blocked += times;
+    }
     progress?.report(played.count / total);
     if (played.count - settledAt < SETTLE_EVERY) continue;
     await settle();
