@@ -25,10 +25,9 @@ export function memoryFiles(): FilterFiles {
       files.set(path, { buffer, size });
     },
     list: async (folder) =>
-      [...files].flatMap(([path, { size }]) => {
-        const name = path.slice(folder.length + 1);
-        return path.startsWith(`${folder}/`) && !name.includes('/') ? { name, size } : [];
-      }),
+      [...files]
+        .filter(([path]) => path.startsWith(folder) && path.lastIndexOf('/') === folder.length)
+        .map(([path, { size }]) => ({ name: path.slice(folder.length + 1), size })),
     async remove(path) {
       files.delete(path);
     },

@@ -51,8 +51,9 @@ export class App {
 
   /** Changes the state in memory, and the rules with it where they depend on the change. */
   update(change: Partial<Given>): void {
+    const fields = Object.keys(change) as (keyof Given)[];
+    if (fields.every((field) => change[field] === this.state[field])) return;
     const next = { ...this.state, ...change };
-    if (shallow(next, this.state)) return;
     const keepsRules = shallow(ruleInputsOf(next), ruleInputsOf(this.state));
     this.store.setState(
       keepsRules ? next : { ...next, ...compileRules(next, this.ports.config.ownAppId) },

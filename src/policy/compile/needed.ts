@@ -1,4 +1,5 @@
 import { firstPartyGrants } from '../../catalog/first-party';
+import { lazy } from '../../catalog/lazy';
 import { KNOWN_TO_BREAK_APPS } from '../../catalog/needed';
 import type { AllowRow, BlockRow, Conditions, VerdictRow } from '../../filter/snapshot';
 import type { Setup } from '../../model/setup';
@@ -11,7 +12,7 @@ import { allow, skip } from './rows';
 const hostsBut = (hosts: string[], except: string[]): Conditions =>
   except.length > 0 ? { hosts, unless: [{ hosts: except }] } : { hosts };
 
-function firstPartyRows(): AllowRow[] {
+const firstPartyRows = lazy((): AllowRow[] => {
   const granted = firstPartyGrants().flatMap(({ appIds, appDomains, domains, except }) => {
     const hosts = hostsBut(domains, except);
     return [
@@ -22,7 +23,7 @@ function firstPartyRows(): AllowRow[] {
   return [{ ownDomain: true } as const, ...granted].map((when) =>
     allow(when, ruleId('firstParty')),
   );
-}
+});
 
 const learnedRows = (setup: Setup, { learnedNeeded }: CompileFacts): AllowRow[] =>
   learnedNeeded.map((learned) => {
