@@ -1,5 +1,6 @@
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Database } from '../../src/history/database';
-import { openDatabase } from '../../src/phone/database';
+import { FILE_NAME, openDatabase } from '../../src/phone/database';
 
 // A browser pays for each write, a private window most of all. Larger pages mean fewer writes, and
 // so does the write-ahead log, which without shared memory needs the exclusive lock.
@@ -16,4 +17,11 @@ export async function openBrowserDatabase(): Promise<Database> {
       await database.exec(FOR_A_BROWSER);
     },
   };
+}
+
+/** Overwrites the history with a database file whose pages are of the same size. */
+export async function replaceHistory(file: Uint8Array): Promise<void> {
+  const sourceDatabase = await deserializeDatabaseAsync(file);
+  await backupDatabaseAsync({ sourceDatabase, destDatabase: await openDatabaseAsync(FILE_NAME) });
+  await sourceDatabase.closeAsync();
 }

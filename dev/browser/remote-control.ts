@@ -1,7 +1,10 @@
+import ky from 'ky';
+import { doChores } from '../../src/app/upkeep';
 import { parseSetup } from '../../src/policy/parse-setup';
 import type { PhoneState } from '../phone/phone-state';
 import type { Connection } from '../phone/simulated-phone';
 import { loadPast } from '../traffic/past';
+import { replaceHistory } from './database';
 import type { Device } from './device';
 
 declare global {
@@ -48,10 +51,15 @@ export function remoteControl(device: Device) {
     loadSample: settled((days: number, flowsPerDay: number) =>
       loadPast(device, { days, flowsPerDay }),
     ),
+    /** Takes a whole history from the database file at this address. Close the app first. */
+    loadHistory: async (url: string) =>
+      replaceHistory(new Uint8Array(await ky(url, { timeout: false }).arrayBuffer())),
     /** Lays records in the backup format over the app's setup. */
     setUp: settled(async (records: object) => {
       await (await device.app()).edit((setup) => parseSetup({ ...setup, ...records }));
     }),
+    /** Resolves once no upkeep is left, such as building Safari's rules. */
+    doChores: async () => doChores(await device.app()),
     set: async (change: Partial<PhoneState>) => phone.set(change),
     state: async () => phone.state,
     closeApp: settled(() => options.setState({ isAppOpen: false })),

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Ports } from '../../src/app/ports';
 import type { BundledData } from '../../src/model/bundled-data';
+import { lazyDatabase } from '../../src/phone/lazy-database';
 import { memoryStore } from '../phone/memory-storage';
 import { phonePorts } from '../phone/phone-ports';
 import type { SimulatedPhone } from '../phone/simulated-phone';
@@ -16,7 +17,7 @@ export const nodePorts = async (phone: SimulatedPhone): Promise<Ports> => ({
   ...phonePorts(phone),
   config: { ownAppId: 'com.example.privacyblocker', appVersion: '0.0.0' },
   bundled: bundledOnDisk,
-  database: await openNodeDatabase(),
+  database: lazyDatabase(openNodeDatabase),
   settings: memoryStore(),
   derived: memoryStore(),
   reportError() {},

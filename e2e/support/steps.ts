@@ -28,7 +28,10 @@ export const phoneOf = (page: Page) =>
         ? undefined
         : async (...input: unknown[]) => {
             await page.waitForFunction(() => window.phone);
-            return page.evaluate((call) => window.phone[call.step](...call.input), { step, input });
+            return page.evaluate((call) => Reflect.get(window.phone, call.step)(...call.input), {
+              step,
+              input,
+            });
           },
   });
 

@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Database, SqlValue } from '../history/database';
 
-const FILE_NAME = 'history.db';
+export const FILE_NAME = 'history.db';
 
 export async function openDatabase(directory?: string): Promise<Database> {
   const connect = () => openDatabaseAsync(FILE_NAME, {}, directory);
