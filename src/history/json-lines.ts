@@ -12,7 +12,7 @@ const CARRIAGE_RETURN = 0x0d;
 const OVERLONG_LINE = '?';
 // Control characters and halves of surrogate pairs would not come back from SQLite as they went in.
 const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
-const ISO_DATE = /^\d{4}-\d\d-\d\dT/;
+const ISO_DATE = /^\d{4}-\d\d-\d\d[T ]\d/;
 const SHORTEST_MONTH = 28;
 
 export type JsonRecord = Record<string, unknown>;
@@ -88,6 +88,8 @@ function startsWithRealDate(text: string): boolean {
 /** An ISO 8601 time as milliseconds since 1970. Null if it is still 1969 in some time zone. */
 export function parseTime(value: unknown): number | null {
   const time =
-    typeof value === 'string' && startsWithRealDate(value) ? Date.parse(value) : Number.NaN;
+    typeof value === 'string' && startsWithRealDate(value)
+      ? Date.parse(value.replace(' ', 'T'))
+      : Number.NaN;
   return time >= DAY ? time : null;
 }

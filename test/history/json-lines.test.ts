@@ -41,6 +41,7 @@ test('every line comes once and in its place, whatever the line ends and whereve
 test.each([
   ['2028-02-29T00:00:00Z', Date.UTC(2028, 1, 29)],
   ['2027-03-31T23:30:00.250-02:00', Date.UTC(2027, 3, 1, 1, 30, 0, 250)],
+  ['2027-03-01 12:00:00+00:00', Date.UTC(2027, 2, 1, 12)],
   ['2027-02-29T00:00:00Z', null],
   ['2027-04-31T00:00:00Z', null],
   ['1970-01-01T00:00:00Z', null],
