@@ -116,6 +116,10 @@ test.each([
   [pickedFile([whole(0)], 'flows.jsonl'), '“flows.jsonl” is not an App Privacy Report.'],
   [pickedFile([{ type: 'access' }], 'new.ndjson'), '“new.ndjson” holds no network activity.'],
   [
+    pickedFile([record('a', { hits: '3' })], 'odd.ndjson'),
+    '“odd.ndjson” holds no network activity. Line 1 is not a record as iOS writes it.',
+  ],
+  [
     { ...pickedFile(TEXT, 'big'), size: MAX_REPORT_BYTES + 1 },
     '“big” is too large. A report can be up to 200 MB.',
   ],
@@ -153,6 +157,7 @@ test('each line adds its hits or is named by its number', async () => {
       record(null),
       record('a', { hits: '3' }),
       record('a', { bundleID: 5 }),
+      record('a', { type: 'NETWORKACTIVITY' }),
     )
     .map((line) => ({ line, hits: 0 }));
   const { history } = await testHistory();

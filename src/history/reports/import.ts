@@ -55,6 +55,11 @@ async function lastRouteId(db: Db): Promise<number> {
   return id ?? 0;
 }
 
+function lackOfRecords({ name }: PickedFile, { badLineNumbers: [first] }: BadLines): InputError {
+  const cause = first ? ` Line ${first} is not a record as iOS writes it.` : '';
+  return new InputError(`“${name}” holds no network activity.${cause}`);
+}
+
 /** Hands the file's network records to `store`, a chunk at a time. */
 async function readRecords(
   file: PickedFile,
@@ -147,7 +152,7 @@ export async function importReport(
         refuseManyRoutes(file, (await lastRouteId(db)) - lastIdBefore);
       };
       const badLines = await readRecords(file, store, onProgress);
-      if (report.records === 0) throw new InputError(`“${file.name}” holds no network activity.`);
+      if (report.records === 0) throw lackOfRecords(file, badLines);
 
       const same = await findSameReport(db, report);
       if (same) await dropReport(db, report.id);

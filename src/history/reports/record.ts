@@ -19,7 +19,7 @@ export function parseReportLine(text: string): NetworkRecord | 'other' | 'bad' {
   if (text === '') return 'other';
   const line = parseRecord(text);
   if (typeof line?.type !== 'string') return 'bad';
-  if (line.type !== 'networkActivity') return 'other';
+  if (line.type !== 'networkActivity') return 'hits' in line ? 'bad' : 'other';
 
   const { bundleID, domain, hits } = line;
   const lastAt = parseTime(line.timeStamp);
