@@ -24,7 +24,8 @@ export async function restoreSetup(app: App, setup: Setup): Promise<void> {
     OUTGOING_KEY,
     settings.getString(setupRecord.key) ?? JSON.stringify(app.state.setup),
   );
-  await app.edit(() => setup).finally(() => finishRestore(app));
+  // Both store at once, so a screen never sees the new setup with the old way back.
+  await Promise.all([app.edit(() => setup), finishRestore(app)]);
 }
 
 /** Also a chore. A restore that was refused or cut short leaves the way back from the one before. */
