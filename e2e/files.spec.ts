@@ -88,7 +88,7 @@ test('a backup is previewed, restored exactly, and undone', async ({
   await onboard();
   await phone.setUp({ allowlist: [AD] });
   await tap(front, 'Settings');
-  await tap(front, /^Back ?up/);
+  await tap(front, 'Back Up and Restore');
   const backup = await sharedBy(page, 'Save a backup');
   await phone.setUp({ allowlist: [] });
 
