@@ -12,7 +12,7 @@ const NOTICE_FILE = /^(?:\w+-)?(?:licen[cs]es?|copying|copyright|notice)\b(?!.*\
 const BUNDLED_SOFTWARE = ['echarts'];
 
 /** `from` is the package that brings the data, and its notice. */
-const DATA: (Omit<Credit, 'texts'> & { from?: string })[] = [
+const DATA: (Omit<Credit, 'notices'> & { from?: string })[] = [
   {
     name: 'IP Geolocation by DB-IP',
     note: 'The country of each address',
@@ -110,18 +110,22 @@ function licenceOf({ license, licenses = [] }: Manifest): string {
   return named ?? 'See its notice';
 }
 
+type SpelledCredit = Omit<Credit, 'notices'> & { texts: string[] };
+
 export function buildLicences(): string {
   const positions = new Map<string, number>();
-  const textsIn = (folder: string) =>
-    noticesIn(folder)
-      .map(reflow)
-      .map((text) => {
-        const position = positions.get(text) ?? positions.size;
-        positions.set(text, position);
-        return position;
-      });
+  function positionOf(paragraph: string): number {
+    const position = positions.get(paragraph) ?? positions.size;
+    positions.set(paragraph, position);
+    return position;
+  }
+  const textsIn = (folder: string) => noticesIn(folder).map(reflow);
+  const packed = ({ texts, ...credit }: SpelledCredit): Credit => ({
+    ...credit,
+    notices: texts.map((text) => text.split('\n\n').map(positionOf)),
+  });
 
-  const software = new Map<string, Credit>();
+  const software = new Map<string, SpelledCredit>();
   for (const folder of productionFolders()) {
     const manifest = manifestIn(folder);
     const { name } = manifest;
@@ -130,12 +134,14 @@ export function buildLicences(): string {
     software.set(name, { name, licence: licenceOf(manifest), address, texts: [...texts] });
   }
   const licences: Licences = {
-    data: DATA.map(({ from, ...credit }) => ({
-      ...credit,
-      texts: from ? textsIn(findPackage(from, ROOT)) : [],
-    })),
-    software: [...software.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')),
-    texts: [...positions.keys()],
+    data: DATA.map(({ from, ...credit }) =>
+      packed({
+        ...credit,
+        texts: from ? textsIn(findPackage(from, ROOT)) : [],
+      }),
+    ),
+    software: [...software.values()].sort((a, b) => a.name.localeCompare(b.name, 'en')).map(packed),
+    paragraphs: [...positions.keys()],
   };
   return JSON.stringify(licences);
 }

@@ -5,12 +5,15 @@ export interface Credit {
   /** What it is used for, and by whom it is. */
   note?: string;
   address?: string;
-  /** Positions in `Licences.texts`, where each notice stands once. */
-  texts: number[];
+  /** Each as positions in `Licences.paragraphs`, since most differ only in the copyright line. */
+  notices: number[][];
 }
 
 export interface Licences {
   data: Credit[];
   software: Credit[];
-  texts: string[];
+  paragraphs: string[];
 }
+
+export const textOfNotice = (notice: number[], paragraphs: string[]): string =>
+  notice.map((position) => paragraphs[position]).join('\n\n');

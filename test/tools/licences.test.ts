@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
 import { dependencies } from '../../package.json';
+import { textOfNotice } from '../../src/model/licences';
 import { buildLicences } from '../../tools/licences';
 
-const { data, software, texts } = JSON.parse(buildLicences());
+const { data, software, paragraphs } = JSON.parse(buildLicences());
 const names = software.map(({ name }) => name);
 const noticeOf = (name) =>
   [...data, ...software]
     .find((credit) => credit.name === name)
-    .texts.map((position) => texts[position])
+    .notices.map((notice) => textOfNotice(notice, paragraphs))
     .join();
 
 test('what ships is credited, with its own dependencies, and tools are not', () => {
@@ -16,9 +17,9 @@ test('what ships is credited, with its own dependencies, and tools are not', () 
   expect(names.filter((name) => ['vitest', 'fastify', 'world-atlas'].includes(name))).toEqual([]);
 });
 
-test('no package and no notice stands twice', () => {
+test('no package and no paragraph stands twice', () => {
   expect(new Set(names).size).toBe(names.length);
-  expect(new Set(texts).size).toBe(texts.length);
+  expect(new Set(paragraphs).size).toBe(paragraphs.length);
 });
 
 test.each([

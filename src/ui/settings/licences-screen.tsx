@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { Linking } from 'react-native';
-import type { Credit, Licences } from '../../model/licences';
+import { type Credit, type Licences, textOfNotice } from '../../model/licences';
 import { Headline } from '../kit/headline';
 import { ListScreen } from '../kit/list-screen';
 import { Row } from '../kit/row';
@@ -60,7 +60,7 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
 
 export function LicenceScreen({ route }: ScreenProps<'Licence'>) {
   const attempt = useAttempt();
-  const { data = [], software = [], texts = [] } = useLicences().data ?? {};
+  const { data = [], software = [], paragraphs = [] } = useLicences().data ?? {};
   const credit = [...data, ...software].find(({ name }) => name === route.params.name);
   if (!credit) {
     return (
@@ -83,10 +83,10 @@ export function LicenceScreen({ route }: ScreenProps<'Licence'>) {
           />
         )}
       </Section>
-      {credit.texts.map((position) => (
-        <Section key={position} padded>
+      {credit.notices.map((notice) => (
+        <Section key={notice.join()} padded>
           <Text variant="footnote" selectable>
-            {texts[position]}
+            {textOfNotice(notice, paragraphs)}
           </Text>
         </Section>
       ))}
