@@ -6,11 +6,10 @@ import {
   listActivity,
 } from '../../history/queries/activity';
 import { type RouteTotal, routeTotals } from '../../history/queries/route-totals';
-import { seenApps } from '../../history/queries/seen';
 import { LIVE, type Scope } from '../../history/scope';
 import { mapInSlices } from '../../model/slices';
-import { appNameOf } from '../../policy/apps';
 import type { App } from '../app';
+import { namedApps } from '../monitor/named-apps';
 import type { AppState } from '../state';
 import { type Question, verdictNow } from './verdicts';
 
@@ -59,8 +58,8 @@ async function reportPage(app: App, scope: Scope, filter: ActivityFilter, from: 
 
 async function appsNamed(app: App, text = ''): Promise<string[]> {
   const sought = text.trim().toLowerCase();
-  const appIds = sought ? await seenApps(await app.history()) : [];
-  return appIds.filter((id) => appNameOf(app.state.setup, id).toLowerCase().includes(sought));
+  const apps = sought ? await namedApps(app) : [];
+  return apps.filter(({ name }) => name.toLowerCase().includes(sought)).map(({ id }) => id);
 }
 
 /** The newest first. */

@@ -8,13 +8,14 @@ import {
 } from '../../insights/breakage';
 import type { App } from '../app';
 
-async function readSeenApps(app: App): Promise<SeenApps> {
+async function readSeenApps(app: App, { appId }: ProposedBlock): Promise<SeenApps> {
   const history = await app.history();
-  return { appIds: await seenApps(history), ownHosts: await ownHosts(history) };
+  const appIds = appId === undefined ? await seenApps(history) : [appId];
+  return { appIds, ownHosts: await ownHosts(history, appId) };
 }
 
 /** What a block may break. Rules can be edited while history is unreadable, so that is no error. */
 export async function checkBlock(app: App, block: ProposedBlock): Promise<Breakage> {
-  const seen = await readSeenApps(app).catch(() => ({ appIds: [], ownHosts: [] }));
+  const seen = await readSeenApps(app, block).catch(() => ({ appIds: [], ownHosts: [] }));
   return breakageOf(app.state, seen, block);
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { namedApps } from '../../../app/monitor/named-apps';
 import { knownApps } from '../../../catalog/known-apps';
-import { seenApps } from '../../../history/queries/seen';
 import type { Setup } from '../../../model/setup';
 import { appNameOf } from '../../../policy/apps';
 import { Avatar } from '../../kit/avatar';
@@ -20,9 +20,9 @@ export function appLook(setup: Setup, appId: string) {
 export function useAppOptions(chosen = NONE): Option[] {
   const { ownAppId } = useApp().ports.config;
   const setup = useAppState((state) => state.setup);
-  const { data: seen } = useAnswer(['seen-apps'], seenApps);
+  const { data: seen } = useAnswer(['seen-apps'], (_, app) => namedApps(app));
   return useMemo(() => {
-    const wasSeen = new Set(seen);
+    const wasSeen = new Set(seen?.map(({ id }) => id));
     const optionsOf = (appIds: readonly string[]) =>
       appIds
         .filter((appId) => appId !== ownAppId)
