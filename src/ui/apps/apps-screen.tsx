@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { canFilter } from '../../app/filter-health';
 import {
   type AppOrder,
   type ListedApp,
@@ -18,7 +19,7 @@ import { SearchField } from '../kit/search-field';
 import { Segmented } from '../kit/segmented';
 import { EmptyState } from '../kit/states';
 import { useAnswer } from '../shell/answers';
-import { useScope } from '../shell/app-context';
+import { useAppState, useScope } from '../shell/app-context';
 import { usePaid } from '../shell/paid';
 import { NoTraffic } from '../traffic/no-traffic';
 import { usePeriod } from '../traffic/range';
@@ -39,6 +40,7 @@ const ordersFor = ({ source }: Scope): Option<AppOrder>[] => [
 const ListedAppRow = memo(function ListedAppRow(app: ListedApp) {
   const { id, grade, trackerCount, contacts, bytes } = app;
   const hasInternet = useHasInternet(id);
+  const hasFilter = useAppState(canFilter);
   const showsGrade = usePaid('grades').isUnlocked;
   return (
     <AppRow
@@ -48,18 +50,19 @@ const ListedAppRow = memo(function ListedAppRow(app: ListedApp) {
         bytes === null ? countOf(contacts, 'contact') : formatBytes(bytes),
       )}
       badge={showsGrade && <GradeBadge grade={grade} />}
-      accessory={<InternetToggle appId={id} />}
+      accessory={hasFilter && <InternetToggle appId={id} />}
     />
   );
 });
 
 function Lead({ apps, scope }: { apps: readonly ListedApp[]; scope: Scope }) {
   const period = usePeriod(scope);
+  const hint = useAppState(canFilter) ? ' The switch turns an app’s Internet on or off.' : '';
   const tracked = formatCount(apps.filter(({ trackerCount }) => trackerCount > 0).length);
   return (
     <Headline
       title={`${tracked} of ${countOf(apps.length, 'app')} contacted trackers`}
-      detail={`Counted ${period}. The switch turns an app’s Internet on or off.`}
+      detail={`Counted ${period}.${hint}`}
     />
   );
 }

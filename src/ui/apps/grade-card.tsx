@@ -37,7 +37,7 @@ function Term({ category, contacted, unblocked }: TermProps) {
         style={styles.name}
       >{`${CATEGORY_NAMES[category]}: ${standing}`}</Text>
       <Text variant="footnote" color={unblocked > 0 ? 'red' : 'secondary'}>
-        {unblocked > 0 ? `${unblocked} × −${PENALTIES[category]} points` : 'no cost'}
+        {unblocked > 0 ? `${unblocked} × −${PENALTIES[category]}` : 'no cost'}
       </Text>
     </View>
   );

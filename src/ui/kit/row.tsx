@@ -94,7 +94,7 @@ function RowWords(props: RowProps) {
   return (
     <View style={styles.words}>
       <View style={styles.line}>
-        <View style={[styles.titles, isLarge && styles.wholeLine]}>
+        <View style={[styles.titles, isLarge && styles.largeTitles]}>
           <Text
             variant={dense ? 'subhead' : 'body'}
             color={disabled ? 'secondary' : TITLE_COLORS[kind]}
@@ -165,7 +165,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   words: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 1 },
-  wholeLine: { flexBasis: '100%' },
+  largeTitles: { flexBasis: '75%' },
   value: { flexShrink: 1 },
   check: { width: 20 },
   circle: {

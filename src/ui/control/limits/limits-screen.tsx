@@ -63,7 +63,7 @@ export function LimitsScreen() {
         <EmptyState
           icon={LIMIT_LOOK.icon}
           title="No limits"
-          message={`Cap the data of an app, a network or the whole iPhone. ${HOW_IT_WORKS}`}
+          message="Cap the data of an app, a network or the whole iPhone, per day, week or month."
           action={{ label: 'Set a limit', onPress: add }}
         />
       }

@@ -31,7 +31,7 @@ export const networkLook = (network: Network) => NETWORK_LOOKS[typeOf(network)];
 export const describeNetwork = (network: Network, isCurrent: boolean): string =>
   facts(
     (isNamed(network) || network.treatAsHotspot) && TYPE_NAMES[typeOf(network)],
-    isWifi(network) && !isNamed(network) && 'Any that iOS does not name',
+    isWifi(network) && !isNamed(network) && 'Any Wi-Fi that iOS does not name',
     isCurrent && 'Current',
   );
 

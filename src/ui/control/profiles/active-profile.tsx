@@ -51,7 +51,7 @@ export function BackToAutomatic() {
       <Row
         kind="action"
         title="Back to automatic"
-        subtitle="The profile that you chose stands over networks and schedules."
+        subtitle="Let networks and schedules choose the profile"
         onPress={() => attempt(() => returnToAutomatic(app))}
       />
     </Section>
