@@ -14,7 +14,7 @@ export const PENALTIES: Record<TrackerCategory, number> = {
 };
 
 /** Below them all is F. */
-export const LOWEST_SCORES: readonly { grade: Grade; score: number }[] = [
+const LOWEST_SCORES: readonly { grade: Grade; score: number }[] = [
   { grade: 'A', score: 90 },
   { grade: 'B', score: 75 },
   { grade: 'C', score: 60 },

@@ -12,7 +12,7 @@ export const appIdSchema = z
 // Some old bundle ids begin with a team id of their own, so there may be two.
 const TEAM_PREFIX = /^(?:(?:[A-Z0-9]{10})?\.)+/;
 const EXTENSION_LABEL =
-  /(extension|widgets?|notification(service|content)|intents(ui)?|appex)$|^(nse|share|today|clip)$/i;
+  /(extension|widgets?|notification(service|content)|intents(ui)?|appex|(service|content|share|widget)ext)$|^(nse|share|today|clip|notifications|watchkitapp)$/i;
 const SHORTEST_PARENT = 3;
 
 /**

@@ -164,7 +164,6 @@ export const setupSchema = z.strictObject({
 export type Setup = z.output<typeof setupSchema>;
 export type AppSettings = z.output<typeof appSettingsSchema>;
 export type AppDomain = z.output<typeof appDomainSchema>;
-export type AppDomainRule = z.output<typeof appDomainRuleSchema>;
 export type DomainBlock = z.output<typeof domainBlockSchema>;
 export type CompanyBlock = z.output<typeof companyBlockSchema>;
 export type Group = z.output<typeof groupSchema>;

@@ -9,7 +9,7 @@ export interface Window {
   startedAt: number;
 }
 
-export function minuteOfDay(time: string): number {
+function minuteOfDay(time: string): number {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   return hours * 60 + minutes;
 }

@@ -8,6 +8,8 @@ test.each([
   ['.com.apple.mobilesafari', 'com.apple.mobilesafari'],
   ['com.example.chat.NotificationService', 'com.example.chat'],
   ['com.example.chat.ios.ShareExtension', 'com.example.chat.ios'],
+  ['com.example.chat.NotificationServiceExt', 'com.example.chat'],
+  ['com.example.chat.watchkitapp', 'com.example.chat'],
   ['com.example.chat.pro', 'com.example.chat.pro'],
   ['com.example.widget', 'com.example.widget'],
   ['', 'unknown'],
