@@ -1,18 +1,11 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import type { BundledData, BundledFile } from '../model/bundled-data';
-
-const ASSETS: Record<BundledFile, number> = {
-  countries: require('../../generated/countries.bin'),
-  top50: require('../../generated/top50.bin'),
-  full: require('../../generated/full.bin'),
-  suffixes: require('../../generated/suffixes.bin'),
-};
+import type { BundledData } from '../model/bundled-data';
+import { bundledAsset } from './bundled-assets';
 
 export const bundled: BundledData = {
   async read(name) {
     // In a release build this only finds the file inside the app.
-    const { localUri, uri } = await Asset.fromModule(ASSETS[name]).downloadAsync();
+    const { localUri, uri } = await bundledAsset(name).downloadAsync();
     return new File(localUri ?? uri).bytes();
   },
 };
