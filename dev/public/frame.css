@@ -45,6 +45,7 @@ body > div:has([aria-modal]) {
 }
 
 /* Under the `:has` above, these would have each new element restyle the whole page. */
+#root,
 body > div {
   & :is([dir], input, textarea) {
     /* biome-ignore lint/complexity/noImportantStyles: the tab bar sets its font inline */
