@@ -1,5 +1,6 @@
 import type { App } from '../../src/app/app';
-import { catchUp } from '../../src/app/catch-up';
+import { catchUp, followPhone } from '../../src/app/catch-up';
+import { WATCH_TIME } from '../../src/history/aftermath';
 import { CHUNK_BYTES } from '../../src/history/json-lines';
 import { ingestLog } from '../../src/history/log/ingest';
 import { importReport } from '../../src/history/reports/import';
@@ -7,7 +8,7 @@ import { looksLikeReport } from '../../src/history/reports/record';
 import { LIVE, type Source } from '../../src/history/scope';
 import { InputError } from '../../src/model/errors';
 import type { PickedFile } from '../../src/model/picked-file';
-import { MINUTE } from '../../src/model/time';
+import { MINUTE, momentOf } from '../../src/model/time';
 import type { SimulatedPhone } from '../phone/simulated-phone';
 import { readAttempts, type TimedConnection } from './attempts';
 
@@ -34,24 +35,36 @@ async function* goodAttempts(app: App, file: PickedFile, warn: Warn) {
 
 async function playAttempts(app: App, phone: SimulatedPhone, file: PickedFile, warn: Warn) {
   const waiting: TimedConnection[] = [];
+  /** When the last block that awaits its judgement is due. */
+  let judgedBy: number | null = null;
   async function connectWaiting() {
-    await phone.connect(waiting.splice(0));
-    // Before the clock moves on, which could put these lines beyond the retention.
-    await ingestLog(await app.history(), { wipeCount: 0, oldestDay: 0 });
+    const outcomes = await phone.connect(waiting);
+    const blocked = waiting.splice(0).filter((_, position) => !outcomes[position]);
+    for (const { startedAt } of blocked) judgedBy = Math.max(judgedBy ?? 0, startedAt + WATCH_TIME);
+  }
+  const ingestAll = async () => ingestLog(await app.history(), { wipeCount: 0, oldestDay: 0 });
+
+  // History changes the rules only by judging a block, so without one it waits for the next day.
+  async function moveClockTo(at: number) {
+    await connectWaiting();
+    const isNewDay = momentOf(phone.clock, at).day !== app.state.moment.day;
+    const needsHistory = isNewDay || judgedBy !== null;
+    // First, since moving the clock could put these lines beyond the retention.
+    if (needsHistory) await ingestAll();
+    await phone.setTime(at);
+    await (needsHistory ? catchUp(app) : followPhone(app));
+    if (judgedBy !== null && judgedBy <= at) judgedBy = null;
   }
 
   let previousAt = Number.NEGATIVE_INFINITY;
   for await (const attempts of goodAttempts(app, file, warn)) {
     for (const attempt of attempts) {
-      if (Math.abs(attempt.startedAt - previousAt) >= MINUTE) {
-        await connectWaiting();
-        await phone.setTime(attempt.startedAt);
-        await catchUp(app);
-      }
+      if (Math.abs(attempt.startedAt - previousAt) >= MINUTE) await moveClockTo(attempt.startedAt);
       waiting.push(attempt);
       previousAt = attempt.startedAt;
     }
     await connectWaiting();
+    await ingestAll();
   }
 }
 
