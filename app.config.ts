@@ -67,6 +67,8 @@ export default {
   },
   plugins: [
     ['./modules/net-filter/plugin/with-net-filter.ts', { appGroup }],
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-background-task',
     'expo-iap',
     [

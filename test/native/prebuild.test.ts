@@ -116,6 +116,17 @@ test('the app asks only for what it uses, and opens reports and backups', () => 
   ]);
 });
 
+test('the app starts from a scene, as the iOS 27 SDK demands', () => {
+  const { UISceneConfigurations } = readPlist(
+    'PrivacyBlocker/Info.plist',
+  ).UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  const delegate = readFileSync(inIos('PrivacyBlocker/AppDelegate.swift'), 'utf8');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+});
+
 test('the app has an icon and a privacy manifest', () => {
   const icon = 'PrivacyBlocker/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png';
   expect(existsSync(inIos(icon))).toBe(true);
