@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { axeFindings } from './support/access';
+import { closePanel, openPanel } from './support/steps';
 import { expect, test } from './support/test';
 import { tour } from './support/tour';
 
@@ -83,4 +84,20 @@ test('times follow the phone’s 12- or 24-hour setting', async ({
     await front.getByRole('button', { name: 'Schedules' }).click();
     await expect(front.getByText(`Fri, ${times}`)).toBeVisible();
   }
+});
+
+test('under large text, profile names grow and are not cut', async ({
+  page,
+  front,
+  onboard,
+  openTab,
+}) => {
+  await onboard();
+  await openTab('Control');
+  const name = front.getByRole('radio').getByText('Default');
+  const usual = await name.boundingBox();
+  await (await openPanel(page)).getByLabel('Text size').selectOption('Accessibility');
+  await closePanel(page);
+  expect((await name.boundingBox()).height).toBeGreaterThan(1.5 * usual.height);
+  expect(await name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });

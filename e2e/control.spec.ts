@@ -202,3 +202,16 @@ test('the travel setup holds from network to network, and is turned off in one a
   await tap('Cellular');
   await expect(front.getByRole('button', { name: /Game.*40 MB/ })).toBeVisible();
 });
+
+test('Travel says that it blocks nothing until it is set up', async ({ front, openTab, tap }) => {
+  await openTab('Control');
+  await front.getByRole('radio', { name: 'Travel' }).click();
+  await expect(front.getByText('This profile blocks nothing yet')).toBeVisible();
+  await tap('Set it up');
+  await tap('Continue');
+  await expect(front.getByText('Cap your roaming data')).toBeVisible();
+  await tap('Continue');
+  await tap('Turn on');
+  await expect(front.getByText('Travel profile is on')).toBeVisible();
+  await expect(front.getByText('This profile blocks nothing yet')).toBeHidden();
+});
