@@ -18,12 +18,14 @@ function consentOf({ status, granted, ios }: LocationPermissionResponse): Consen
 
 export const network: NetworkInfo = {
   async current() {
-    const state = await NetInfo.refresh();
-    switch (state.type) {
-      case NetInfoStateType.wifi: {
-        const type = (await netFilter.isPathExpensive()) ? 'hotspot' : 'wifi';
-        return { type, ssid: state.details.ssid || null };
-      }
+    // Asking for one interface reads afresh. So does `refresh`, but it also announces a change,
+    // which would have the app ask again without end.
+    const wifi = await NetInfo.fetch(NetInfoStateType.wifi);
+    if (wifi.type === NetInfoStateType.wifi && wifi.isConnected) {
+      const type = (await netFilter.isPathExpensive()) ? 'hotspot' : 'wifi';
+      return { type, ssid: wifi.details.ssid || null };
+    }
+    switch ((await NetInfo.fetch()).type) {
       case NetInfoStateType.cellular:
         return { type: 'cellular', ssid: null };
       case NetInfoStateType.ethernet:
