@@ -7,6 +7,8 @@ import type { Clock } from '../model/time';
 const KEY = 'whyOff.v1';
 /** Nobody reads and answers a prompt this fast, so a quicker denial came without one. */
 const QUICKEST_ANSWER = 700;
+/** The filter is another process. Its old state, read at once, would show "checking" for a round. */
+const TIME_TO_WAKE = 50;
 
 const whyOffSchema = z.enum(['off', 'refused', 'unsupported']).catch('off');
 
@@ -36,6 +38,9 @@ export function filterControl(
   return {
     permission: () => turn.runExclusive(permission),
     enable: () => turn.runExclusive(enable),
-    wake: async () => native.wakeFilter(),
+    async wake() {
+      native.wakeFilter();
+      await new Promise((resolve) => setTimeout(resolve, TIME_TO_WAKE));
+    },
   };
 }
