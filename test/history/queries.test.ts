@@ -211,3 +211,9 @@ test('a new classifier is applied to all that is stored, when opening too, and o
   const reopened = await openHistory({ ...options, classify, classifierVersion: '3' });
   expect(await listCompanies(reopened, ALL)).toMatchObject([{ companyId: 'acme', contacts: 1200 }]);
 });
+
+test('an answer that is parsed in several steps comes whole and in order', async () => {
+  const appIds = times(1500, (index) => `com.example.app${1000 + index},\\n${'x'.repeat(150)}`);
+  const history = await historyOf(appIds.map((appId) => whole(0, { appId })));
+  expect(await seenApps(history)).toEqual(appIds);
+});
