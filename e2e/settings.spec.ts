@@ -102,7 +102,8 @@ test('erasing history keeps the rules, and erasing everything does not', async (
   await page.reload();
   await expect(front.getByRole('button', { name: 'Free', exact: true })).toBeVisible();
   await expect(front.getByText('No traffic measured yet')).toBeVisible();
-  expect(await phone.reaches('a.example')).toBe(true);
+  // The reload may have cut the wipe short, and the app then finishes it.
+  await expect.poll(() => phone.reaches('a.example')).toBe(true);
 });
 
 test('licences credit the data and the software', async ({ front }) => {
