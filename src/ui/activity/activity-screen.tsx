@@ -25,6 +25,7 @@ import { useActivity } from './use-activity';
 
 function answerOf({ contacts, blocked }: Counts): string {
   if (blocked === null) return countOf(contacts, 'contact');
+  if (contacts === 0) return 'Nothing measured today';
   return `${formatCount(blocked)} of ${formatCount(contacts)} blocked today`;
 }
 
@@ -35,11 +36,11 @@ function Summary({ isHeld }: { isHeld: boolean }) {
   );
   const pace = isHeld
     ? 'The list is held. Filtering goes on.'
-    : 'The list is live, and holds still while you scroll.';
+    : 'The list holds still while you scroll.';
   return (
     <Headline
       title={data && !isPlaceholderData ? answerOf(data) : 'Counting…'}
-      detail={scope.source === LIVE ? pace : 'Each domain is listed at its last contact.'}
+      detail={`In all apps. ${scope.source === LIVE ? pace : 'Each domain is listed at its last contact.'}`}
     />
   );
 }

@@ -54,7 +54,7 @@ function Lead({ total, destinations, scope }: LeadProps) {
   return (
     <Headline
       title={`Contacted ${describeDomains(destinations)}`}
-      detail={`${describeCounts(total)} ${period}`}
+      detail={`${describeCounts(total)}\n${period}`}
       leading={<Avatar name={name} size={56} />}
     />
   );

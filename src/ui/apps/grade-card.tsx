@@ -79,7 +79,11 @@ export function GradeCard({ grades }: { grades: GradeReport | null }) {
       <Row
         title={`Scores ${now.score} of ${FULL_SCORE}`}
         subtitle={verdictOf(now)}
-        leading={<GradeBadge grade={now.grade} size={56} />}
+        leading={
+          <View style={styles.ring}>
+            <GradeBadge grade={now.grade} size={52} />
+          </View>
+        }
       />
       <Arithmetic {...grades} />
       {canBlock && (
@@ -94,6 +98,7 @@ export function GradeCard({ grades }: { grades: GradeReport | null }) {
 }
 
 const styles = StyleSheet.create({
+  ring: { paddingVertical: 6 },
   terms: { gap: 2, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   term: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1 },

@@ -44,7 +44,7 @@ function LiveOnlyNotice() {
   );
 }
 
-function Caveats() {
+function Caveats({ hasTotals }: { hasTotals: boolean }) {
   const skipped = useAppState(({ findings }) => findings.badLogLines);
   return (
     <>
@@ -55,7 +55,7 @@ function Caveats() {
           message="Skipped lines are in no total."
         />
       )}
-      <SectionFooter text={WHAT_TOTALS_LACK} />
+      {hasTotals && <SectionFooter text={WHAT_TOTALS_LACK} />}
     </>
   );
 }
@@ -97,7 +97,7 @@ export function ReportsScreen() {
       empty={<NoTraffic needsFilter scope={scope} answer={answer} />}
       footer={
         <>
-          <Caveats />
+          <Caveats hasTotals={places.length > 0} />
           {charts && <CsvSection scope={scope} />}
         </>
       }
