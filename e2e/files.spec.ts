@@ -99,6 +99,9 @@ test('a backup is previewed, restored exactly, and undone', async ({
   await openFromShareSheet(page, 'backup.json', backup);
   await expect(page.getByRole('dialog')).toContainText('Allowlist1 added');
   expect(await phone.reaches(AD)).toBe(false);
+  await openFromShareSheet(page, 'backup.json', backup);
+  await expect(page.getByText('Close the open sheet')).toBeVisible();
+  await tap(page, 'OK');
   await tap(page, 'Replace');
   expect(await sharedBy(page, 'Save a backup')).toBe(backup);
   expect(await phone.reaches(AD)).toBe(true);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,6 +9,11 @@ import { useConfirmDiscard } from './leave-guard';
 import { Content } from './screen';
 import { Text } from './text';
 import { ToastHost } from './toast';
+
+let openSheets = 0;
+
+/** iOS presents a further sheet only from within the one that is open. */
+export const isSheetOpen = (): boolean => openSheets > 0;
 
 interface SheetProps {
   title: string;
@@ -50,6 +55,12 @@ function PageSheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  useEffect(() => {
+    openSheets += 1;
+    return () => {
+      openSheets -= 1;
+    };
+  }, []);
   const close = async () => {
     if (!edited || (await confirmDiscard())) onClose();
   };
