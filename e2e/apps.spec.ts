@@ -131,3 +131,26 @@ test('rows hold still as their counts change, until they are sorted again', asyn
   await front.getByRole('button', { name: 'Sort again' }).click();
   await expect.poll(topOfGame).toBeLessThan(before);
 });
+
+test('a search that changes in every frame breaks nothing', async ({
+  onboard,
+  openTab,
+  phone,
+  front,
+}) => {
+  await onboard();
+  const ids = Array.from({ length: 40 }, (_, number) => `org.example.game${number}`);
+  await phone.connect(ids.map((appId) => ({ appId, domain: 'example.net' })));
+  await openTab('Apps');
+  await expect(front.getByRole('switch').first()).toBeVisible();
+  const search = front.getByLabel('Search apps', { exact: true });
+  await search.evaluate(async (field) => {
+    field.focus();
+    for (let frame = 1; frame <= 120; frame++) {
+      field.select();
+      document.execCommand('insertText', false, frame % 3 ? 'game' : '39');
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect(front.getByRole('switch')).toHaveCount(1);
+});

@@ -1,7 +1,7 @@
 import ActivityIcon from 'lucide-react-native/icons/activity';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type { ActivitySearch, Entry } from '../../app/fixing/activity';
 import { overview } from '../../history/queries/dashboard';
@@ -14,6 +14,7 @@ import { GroupedList } from '../kit/grouped-list';
 import { Headline } from '../kit/headline';
 import { useScreenChrome } from '../kit/screen-chrome';
 import { EmptyState, ErrorState, LoadingState } from '../kit/states';
+import { useTrailingValue } from '../kit/trailing-value';
 import type { ScreenProps } from '../navigation/routes';
 import { useAnswer } from '../shell/answers';
 import { useAppState, useScope } from '../shell/app-context';
@@ -68,7 +69,7 @@ export function ActivityScreen({ navigation, route }: ScreenProps<'Activity'>) {
   const [isHeld, setHeld] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
   const { query, sections, loadEarlier, dropEarlier } = useActivity(
-    useDeferredValue(search),
+    useTrailingValue(search),
     isLive && (isHeld || isScrolled || opened !== null),
   );
   const { top, scrollProps, paddingTop } = useScreenChrome({

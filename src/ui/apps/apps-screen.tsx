@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { canFilter } from '../../app/filter-health';
 import {
   type AppOrder,
@@ -18,6 +18,7 @@ import type { Option } from '../kit/picker';
 import { SearchField } from '../kit/search-field';
 import { Segmented } from '../kit/segmented';
 import { EmptyState } from '../kit/states';
+import { useTrailingValue } from '../kit/trailing-value';
 import { useAnswer } from '../shell/answers';
 import { useAppState, useScope } from '../shell/app-context';
 import { usePaid } from '../shell/paid';
@@ -79,7 +80,7 @@ export function AppsScreen() {
   const { data } = answer;
   const ranked = useMemo(() => data && sortApps(data, order), [data, order]);
   const { items: apps, sortAgain, sortButton } = useSteadyOrder(ranked, idOf, answer);
-  const sought = useDeferredValue(query);
+  const sought = useTrailingValue(query);
   const sections = useMemo(() => [{ items: searchApps(apps, sought) }], [apps, sought]);
 
   function sortBy(chosen: AppOrder) {

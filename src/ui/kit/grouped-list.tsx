@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { BLOCK_GAP, SPACE } from '../theme';
+import { ListCell } from './list-cell';
 import { KEYBOARD_SAFE_SCROLLING } from './screen-chrome';
 import { RowGroup, SectionFooter, SectionHeader } from './section';
+import { useTrailingValue } from './trailing-value';
 
 export interface ListSection<Item> {
   title?: string;
@@ -69,7 +71,7 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>) {
   const cells = useMemo(() => cellsOf(sections), [sections]);
   // The first rows are drawn just after the rest of the screen, since both at once make a pause.
-  const showsRows = useDeferredValue(cells.length > 0, false);
+  const showsRows = useTrailingValue(cells.length > 0, false);
   return (
     <FlashList
       {...KEYBOARD_SAFE_SCROLLING}
@@ -77,6 +79,7 @@ export function GroupedList<Item>({
       tabIndex={0}
       data={showsRows ? cells : null}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       keyExtractor={({ sectionIndex, item }) => `${sectionIndex}/${keyOf(item)}`}
       maintainVisibleContentPosition={KEEP_OFFSET}
       ListHeaderComponent={

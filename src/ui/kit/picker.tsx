@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme';
 import { GroupedList } from './grouped-list';
@@ -7,6 +7,7 @@ import { Row, type RowProps } from './row';
 import { SearchField } from './search-field';
 import { SheetFrame } from './sheet';
 import { EmptyState } from './states';
+import { useTrailingValue } from './trailing-value';
 
 const MOST_WITHOUT_SEARCH = 10;
 
@@ -40,7 +41,7 @@ function OptionList<Value extends OptionValue>({
   onPress,
 }: OptionListProps<Value>) {
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query).trim().toLowerCase();
+  const sought = useTrailingValue(query).trim().toLowerCase();
   const sections = useMemo(() => {
     const matches = ({ label, detail = '' }: Option<Value>) =>
       `${label} ${detail}`.toLowerCase().includes(sought);

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ComponentType, useDeferredValue, useMemo, useState } from 'react';
+import { type ComponentType, useMemo, useState } from 'react';
 import { sum } from '../../model/quantities';
 import type { Edit } from '../../policy/edits/edit';
 import { HeaderButton } from '../kit/button';
@@ -11,6 +11,7 @@ import { Headline } from '../kit/headline';
 import { ListScreen } from '../kit/list-screen';
 import { SearchField } from '../kit/search-field';
 import { EmptyState } from '../kit/states';
+import { useTrailingValue } from '../kit/trailing-value';
 import { useEdit } from '../shell/actions';
 
 const MOST_WITHOUT_SEARCH = 10;
@@ -35,7 +36,7 @@ export function RuleList({ title, headline, empty, sections, AddSheet }: RuleLis
   const edit = useEdit();
   const [isAdding, setAdding] = useState(false);
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query).trim().toLowerCase();
+  const sought = useTrailingValue(query).trim().toLowerCase();
   const count = sum(sections.map(({ items }) => items.length));
   const found = useMemo(
     () =>
