@@ -14,7 +14,9 @@ const filesMatching = (pattern, folders) =>
 
 // The tour in a browser cannot watch the phone's own adapters, or the Swift.
 test('only the code for lists and feedback can make a request', () => {
-  const requesting = /from 'ky'|\bfetch\(|XMLHttpRequest|WebSocket|URLSession|NWConnection/;
+  // NetInfo's `fetch` only reads the phone's network state.
+  const requesting =
+    /from 'ky'|(?<!NetInfo\.)\bfetch\(|XMLHttpRequest|WebSocket|URLSession|NWConnection/;
   const native = ['targets', 'modules/net-filter/ios', 'modules/net-filter/core/Sources'];
   expect(filesMatching(requesting, ['src', ...native])).toEqual([
     'src/app/account/feedback.ts',
