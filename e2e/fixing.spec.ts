@@ -35,7 +35,7 @@ test('Activity folds retries, filters, explains and allows', async ({ page, phon
   await tap(front, AD);
   await expect(page.getByText('It is on the tracker list “Top 50”.')).toBeVisible();
   await tap(page, 'Allow for Chatter');
-  await expect(page.getByText(`Allowed ${AD} for Chatter`)).toBeVisible();
+  await expect(page.getByRole('status')).toContainText(`Allowed ${AD} for Chatter`);
   expect(await phone.connect([ad, { ...ad, appId: GAME }])).toEqual([true, false]);
 });
 
