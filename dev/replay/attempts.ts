@@ -1,17 +1,21 @@
-import { isCount, isName, parseRecord, parseTime, readLines } from '../../src/history/json-lines';
+import {
+  isCount,
+  isName,
+  isOptionalText,
+  parseRecord,
+  parseTime,
+  readLines,
+} from '../../src/history/json-lines';
 import { MAX_APP_ID_LENGTH } from '../../src/model/app-id';
+import { MAX_FLOW_BYTES } from '../../src/model/flow';
 import type { PickedFile } from '../../src/model/picked-file';
 import type { Network } from '../../src/model/setup';
 import type { Path } from '../phone/simulated-filter';
 import type { Connection } from '../phone/simulated-phone';
 
-const MAX_BYTES = 1e13;
 const UNKNOWN_WIFI: Path = { type: 'wifi', id: null };
 
 export type TimedConnection = Connection & { startedAt: number };
-
-const isOptionalText = (value: unknown): value is string | null | undefined =>
-  value == null || typeof value === 'string';
 
 /** A connection, or what is wrong with the line. */
 function parseAttempt(text: string, networks: readonly Network[]): TimedConnection | string {
@@ -25,7 +29,7 @@ function parseAttempt(text: string, networks: readonly Network[]): TimedConnecti
     return 'appId is missing or unusable';
   if (startedAt === null) return 'startedAt is not a time such as 2027-03-01T12:00:00Z';
   if (!isOptionalText(domain) || !isOptionalText(ip)) return 'domain and ip must be text';
-  if (!isCount(bytesIn, MAX_BYTES) || !isCount(bytesOut, MAX_BYTES)) {
+  if (!isCount(bytesIn, MAX_FLOW_BYTES) || !isCount(bytesOut, MAX_FLOW_BYTES)) {
     return 'bytesIn and bytesOut must be whole numbers from 0 to 10 TB';
   }
   if (!path) return `the setup has no network ${JSON.stringify(networkId)}`;

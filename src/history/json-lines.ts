@@ -75,6 +75,9 @@ export function parseRecord(line: string): JsonRecord | null {
 export const isName = (value: unknown, maxLength: number): value is string =>
   typeof value === 'string' && value !== '' && value.length <= maxLength && !UNSTORABLE.test(value);
 
+export const isOptionalText = (value: unknown): value is string | null | undefined =>
+  value == null || typeof value === 'string';
+
 export const isCount = (value: unknown, max: number): value is number =>
   typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= max;
 

@@ -1,5 +1,6 @@
 import { InputError } from '../model/errors';
 import type { PickedFile } from '../model/picked-file';
+import { hasReportRecord } from '../model/privacy-report';
 import { formatBytes, MEGABYTE } from '../model/quantities';
 import type { Setup } from '../model/setup';
 import { decodeText } from '../model/text';
@@ -10,7 +11,6 @@ export const MAX_BACKUP_BYTES = 20 * MEGABYTE;
 const MAX_LISTS_AND_RECORDS = 200_000;
 
 const VERSION: Setup['version'] = 1;
-const REPORT_LINE = /"type"\s*:\s*"(networkActivity|access)"/;
 
 function parseJson(text: string): unknown {
   try {
@@ -22,7 +22,7 @@ function parseJson(text: string): unknown {
 
 function whyNoBackup(text: string, value: unknown): string {
   if (text === '') return 'is empty.';
-  if (REPORT_LINE.test(text)) return 'is an App Privacy Report, not a backup.';
+  if (hasReportRecord(text)) return 'is an App Privacy Report, not a backup.';
   return `is not a backup: it ${value === undefined ? 'is not valid JSON' : 'has no version'}.`;
 }
 

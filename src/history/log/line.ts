@@ -1,13 +1,19 @@
 import { MAX_APP_ID_LENGTH, normaliseAppId } from '../../model/app-id';
-import { BLOCK_REASONS } from '../../model/flow';
+import { BLOCK_REASONS, MAX_FLOW_BYTES } from '../../model/flow';
 import { type Clock, momentOf } from '../../model/time';
 import type { Endpoint, ReadEndpoint } from '../destination';
-import { isCount, isName, type JsonRecord, parseRecord, parseTime } from '../json-lines';
+import {
+  isCount,
+  isName,
+  isOptionalText,
+  type JsonRecord,
+  parseRecord,
+  parseTime,
+} from '../json-lines';
 import { remembering } from '../remembering';
 import type { flows } from '../schema';
 
 const MAX_ID_LENGTH = 1024;
-const MAX_FLOW_BYTES = 1e13;
 const MAX_DAY = 3_000_000;
 
 /** What one line, or an open and a close line together, tell of a connection. */
@@ -31,7 +37,6 @@ interface Line extends JsonRecord {
   rule?: string | null;
 }
 
-const isOptionalText = (value: unknown) => value == null || typeof value === 'string';
 const isOptionalId = (value: unknown) => value == null || isName(value, MAX_ID_LENGTH);
 const isOptionalCount = (value: unknown, max: number) => value == null || isCount(value, max);
 

@@ -1,4 +1,5 @@
 import { MAX_APP_ID_LENGTH, normaliseAppId } from '../../model/app-id';
+import { hasReportRecord } from '../../model/privacy-report';
 import { isCount, isName, parseRecord, parseTime, splitLines } from '../json-lines';
 
 const MAX_HITS = 1e9;
@@ -39,4 +40,4 @@ export function parseReportLine(text: string): NetworkRecord | 'other' | 'bad' {
 
 /** Whether a file that starts with these bytes is an App Privacy Report. A few thousand will do. */
 export const looksLikeReport = (firstBytes: Uint8Array): boolean =>
-  splitLines(firstBytes).some((line) => /"type"\s*:\s*"(networkActivity|access)"/.test(line));
+  splitLines(firstBytes).some(hasReportRecord);
